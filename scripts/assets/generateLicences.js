@@ -50,6 +50,7 @@ const readLicenceText = ({ licence, licencePath, copyright }) =>
 /** Removes horizontal rules and hard line breaks, so that `text` wraps to any width. */
 const unwrapParagraphs = text =>
   text
+    .replaceAll('\r', '')
     .replace(/^\s*[-=]{4,}\s*$/gm, '')
     .split(/\n\s*\n/)
     .map(paragraph => paragraph.replace(/\s+/g, ' ').trim())
