@@ -63,12 +63,13 @@ export const createLearnerRepository = (storage, migrations = MIGRATIONS) => {
     savedTexts[key] = text;
   };
 
-  const appendSessionRecords = () => {
-    const records = parseArray(parseJson(storage.get(SESSION_RECORDS_KEY)));
-    storage.set(
-      SESSION_RECORDS_KEY,
-      JSON.stringify(records.concat(pendingSessionRecords)),
+  const readAllSessionRecords = () =>
+    parseArray(parseJson(storage.get(SESSION_RECORDS_KEY))).concat(
+      pendingSessionRecords,
     );
+
+  const appendSessionRecords = () => {
+    storage.set(SESSION_RECORDS_KEY, JSON.stringify(readAllSessionRecords()));
     pendingSessionRecords = [];
   };
 
@@ -92,7 +93,10 @@ export const createLearnerRepository = (storage, migrations = MIGRATIONS) => {
    * the next save then rewrites the removed keys.
    */
   const clearLearnerData = () => {
-    for (const key of STORAGE_KEYS) {
+    const sessionRecords = readAllSessionRecords();
+    storage.remove(SESSION_RECORDS_KEY);
+    pendingSessionRecords = sessionRecords;
+    for (const key of LEARNER_KEYS) {
       storage.remove(key);
       delete savedValues[key];
       delete savedTexts[key];

@@ -75,5 +75,8 @@ export const buildPathRows = (learnerData, content) => {
   ];
 };
 
-export const describeLock = ({ moduleProgress }, content) =>
-  `Complete ${findCurrentModule(moduleProgress, content).title} first`;
+/** The toast of a locked module; null when no module is locked. */
+export const describeLock = ({ moduleProgress }, content) => {
+  const currentModule = findCurrentModule(moduleProgress, content);
+  return currentModule ? `Complete ${currentModule.title} first` : null;
+};

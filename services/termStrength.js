@@ -20,9 +20,11 @@ export const getStrength = cardState => {
 
 export const describeStrength = cardState => {
   const strength = getStrength(cardState);
-  return strength === 'weak' && isMastered(cardState)
-    ? 'Mastered, missed recently'
-    : STRENGTH_LABELS[strength];
+  const strengthLabel =
+    strength === 'weak' && isMastered(cardState)
+      ? 'Mastered, missed recently'
+      : STRENGTH_LABELS[strength];
+  return { strength, strengthLabel };
 };
 
 export const describeNextReview = (cardState, today) => {

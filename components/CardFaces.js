@@ -1,0 +1,78 @@
+import { View } from 'react-native';
+import { createStyleHook } from '../hooks/useTheme';
+import { CENTERED, RADII, ROW, SPACING } from '../theme/layout';
+import { AppIcon } from './AppIcon';
+import { AppText } from './AppText';
+import { TermDefinition } from './TermDefinition';
+
+export const CardFront = ({ term, moduleTitle, badge }) => {
+  const styles = useStyles();
+  return (
+    <>
+      <AppText variant="overline" color="accent">
+        {moduleTitle}
+      </AppText>
+      <View style={styles.frontCenter}>
+        {badge && (
+          <View style={styles.badge}>
+            <AppIcon name={badge.icon} size={16} color="accent" />
+            <AppText variant="captionBold" color="accent">
+              {badge.label}
+            </AppText>
+          </View>
+        )}
+        <AppText variant="display" isCentered style={styles.frontTerm}>
+          {term.term}
+        </AppText>
+        <View style={styles.rule} />
+      </View>
+      <View style={styles.hint}>
+        <AppIcon name="gesture-tap" size={20} />
+        <AppText variant="caption" color="textMuted" style={styles.hintText}>
+          Tap the card to turn it over
+        </AppText>
+      </View>
+    </>
+  );
+};
+
+export const CardBack = ({ term, moduleTitle }) => {
+  const styles = useStyles();
+  return (
+    <>
+      <View style={styles.backHeading}>
+        <AppText variant="overline" color="accent">
+          {moduleTitle}
+        </AppText>
+        <AppText variant="display" isHeading>
+          {term.term}
+        </AppText>
+        {term.fullName && <AppText color="textMuted">{term.fullName}</AppText>}
+      </View>
+      <View style={styles.rule} />
+      <TermDefinition term={term} />
+    </>
+  );
+};
+
+const useStyles = createStyleHook(({ colors }) => ({
+  frontCenter: { ...CENTERED, flexGrow: 1, gap: SPACING.lg },
+  frontTerm: { alignSelf: 'stretch' },
+  badge: {
+    ...ROW,
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.accentSoft,
+  },
+  rule: {
+    width: 40,
+    height: 3,
+    borderRadius: 2,
+    backgroundColor: colors.accent,
+  },
+  hint: { ...ROW, justifyContent: 'center', gap: SPACING.sm },
+  hintText: { flexShrink: 1 },
+  backHeading: { gap: SPACING.xs },
+}));

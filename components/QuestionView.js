@@ -1,0 +1,87 @@
+import { useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { CONTENT_COLUMN, SPACING } from '../theme/layout';
+import { AnswerOption } from './AnswerOption';
+import { AppText } from './AppText';
+import { EntranceView } from './EntranceView';
+import { SurfaceCard } from './SurfaceCard';
+
+const getOptionStatus = (optionIndex, correctIndex, selectedIndex) => {
+  if (selectedIndex === null) {
+    return 'open';
+  }
+  if (optionIndex === correctIndex) {
+    return 'correct';
+  }
+  return optionIndex === selectedIndex ? 'wrong' : 'other';
+};
+
+/**
+ * One question. `feedback` follows the options in the scroll content, so it
+ * never covers them; on a short screen the first marked option scrolls to the top.
+ */
+export const QuestionView = ({
+  overline,
+  item,
+  isPair,
+  selectedIndex,
+  feedback,
+  onSelect,
+}) => {
+  const scrollRef = useRef(null);
+  const optionOffsetsRef = useRef([]);
+
+  const revealFeedback = () => {
+    if (selectedIndex !== null) {
+      const markedIndex = Math.min(selectedIndex, item.correctIndex);
+      scrollRef.current.scrollTo({
+        y: optionOffsetsRef.current[markedIndex] - SPACING.sm,
+      });
+    }
+  };
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      bounces={false}
+      contentContainerStyle={styles.scrollContent}
+      onContentSizeChange={revealFeedback}
+    >
+      <EntranceView movement="slide" style={styles.question}>
+        <View style={styles.prompt}>
+          <AppText variant="overline" color="accent">
+            {overline}
+          </AppText>
+          <AppText variant={isPair ? 'title' : 'prompt'} isHeading>
+            {isPair ? 'Which term is this?' : item.prompt}
+          </AppText>
+          {isPair && (
+            <SurfaceCard style={styles.clue}>
+              <AppText variant="lead">{item.prompt}</AppText>
+            </SurfaceCard>
+          )}
+        </View>
+        {item.options.map((option, index) => (
+          <AnswerOption
+            key={option}
+            label={option}
+            status={getOptionStatus(index, item.correctIndex, selectedIndex)}
+            isBold={isPair}
+            onPress={() => onSelect(index)}
+            onLayout={event => {
+              optionOffsetsRef.current[index] = event.nativeEvent.layout.y;
+            }}
+          />
+        ))}
+      </EntranceView>
+      {feedback}
+    </ScrollView>
+  );
+};
+
+const styles = StyleSheet.create({
+  scrollContent: { flexGrow: 1 },
+  question: { ...CONTENT_COLUMN, gap: 10, paddingVertical: SPACING.sm },
+  prompt: { gap: SPACING.sm, marginBottom: SPACING.sm },
+  clue: { padding: SPACING.screen, marginTop: SPACING.xs },
+});

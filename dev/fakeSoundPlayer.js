@@ -1,0 +1,9 @@
+export const createFakeSoundPlayer = () => {
+  const playedClips = [];
+  return {
+    playedClips,
+    playClip: clipName => {
+      playedClips.push(clipName);
+    },
+  };
+};

@@ -1,0 +1,23 @@
+import { createRoot } from 'react-dom/client';
+import { App } from '../App';
+import { content } from '../content';
+import { DeveloperPanel } from './DeveloperPanel';
+import { createBrowserDependencies } from './browserDependencies';
+
+const dependencies = { ...createBrowserDependencies(), content };
+const appRoot = createRoot(document.getElementById('root'));
+let launchCount = 0;
+
+const launchApp = () => {
+  launchCount += 1;
+  appRoot.render(<App key={launchCount} {...dependencies} />);
+};
+
+// The body is the phone's screen, so the panel is its sibling.
+const panelElement = document.createElement('aside');
+document.documentElement.append(panelElement);
+createRoot(panelElement).render(
+  <DeveloperPanel dependencies={dependencies} onRelaunch={launchApp} />,
+);
+
+launchApp();
