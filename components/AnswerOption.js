@@ -12,20 +12,21 @@ const MARKS = {
 };
 
 /** `status` is 'open' before the answer, then 'correct', 'wrong' or 'other'. */
-export const AnswerOption = ({ label, status, isBold, ...targetProps }) => {
+export const AnswerOption = ({ label, status, isTile, ...targetProps }) => {
   const styles = useStyles();
   const mark = MARKS[status];
   return (
     <TapTarget
       accessibilityLabel={mark ? `${label}, ${mark.label}` : label}
       disabled={status !== 'open'}
-      style={[styles.option, styles[status]]}
+      style={[styles.option, isTile && styles.tile, styles[status]]}
       {...targetProps}
     >
       <AppText
-        variant={isBold ? 'bodyBold' : 'body'}
+        variant={isTile ? 'bodyBold' : 'body'}
+        isCentered={isTile}
         color={status === 'other' ? 'textMuted' : 'text'}
-        style={styles.label}
+        style={!isTile && styles.label}
       >
         {label}
       </AppText>
@@ -49,10 +50,21 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.surface,
   },
+  tile: {
+    flexGrow: 1,
+    flexDirection: 'column',
+    justifyContent: 'center',
+    gap: 0,
+    minWidth: '45%',
+    maxWidth: '100%',
+    paddingLeft: SPACING.lg,
+    paddingTop: scaleSize(30),
+    borderRadius: RADII.card,
+  },
   open: { borderColor: colors.progressTrack },
   correct: { borderColor: colors.accent, backgroundColor: colors.accentSoft },
   wrong: { borderColor: colors.danger, backgroundColor: colors.dangerSoft },
   label: { flex: 1 },
   // Reserved before the answer, so that the mark does not re-wrap the label.
-  mark: { ...CENTERED, width: scaleSize(22) },
+  mark: { ...CENTERED, width: scaleSize(22), height: scaleSize(24) },
 }));

@@ -58,6 +58,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     height: 3,
     borderBottomLeftRadius: 3,
     borderBottomRightRadius: 3,
-    backgroundColor: colors.onPrimary,
+    backgroundColor: colors.leaf,
   },
 }));

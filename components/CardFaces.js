@@ -1,18 +1,27 @@
 import { View } from 'react-native';
 import { createStyleHook } from '../hooks/useTheme';
 import { CENTERED, RADII, ROW, SPACING } from '../theme/layout';
+import { scaleSize } from '../utils/dimensions';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { TermDefinition } from './TermDefinition';
 
-export const CardFront = ({ term, moduleTitle, badge }) => {
+const EMBLEM_SIZE = scaleSize(92);
+
+export const CardFront = ({ term, module, badge }) => {
   const styles = useStyles();
   return (
     <>
       <AppText variant="overline" color="accent">
-        {moduleTitle}
+        {module.title}
       </AppText>
       <View style={styles.frontCenter}>
+        <View style={styles.emblem}>
+          <AppIcon name={module.icon} size={44} color="accent" />
+        </View>
+        <AppText variant="display" isCentered style={styles.frontTerm}>
+          {term.term}
+        </AppText>
         {badge && (
           <View style={styles.badge}>
             <AppIcon name={badge.icon} size={16} color="accent" />
@@ -21,10 +30,6 @@ export const CardFront = ({ term, moduleTitle, badge }) => {
             </AppText>
           </View>
         )}
-        <AppText variant="display" isCentered style={styles.frontTerm}>
-          {term.term}
-        </AppText>
-        <View style={styles.rule} />
       </View>
       <View style={styles.hint}>
         <AppIcon name="gesture-tap" size={20} />
@@ -36,13 +41,13 @@ export const CardFront = ({ term, moduleTitle, badge }) => {
   );
 };
 
-export const CardBack = ({ term, moduleTitle }) => {
+export const CardBack = ({ term, module }) => {
   const styles = useStyles();
   return (
     <>
       <View style={styles.backHeading}>
         <AppText variant="overline" color="accent">
-          {moduleTitle}
+          {module.title}
         </AppText>
         <AppText variant="display" isHeading>
           {term.term}
@@ -57,6 +62,13 @@ export const CardBack = ({ term, moduleTitle }) => {
 
 const useStyles = createStyleHook(({ colors }) => ({
   frontCenter: { ...CENTERED, flexGrow: 1, gap: SPACING.lg },
+  emblem: {
+    ...CENTERED,
+    width: EMBLEM_SIZE,
+    height: EMBLEM_SIZE,
+    borderRadius: EMBLEM_SIZE / 2,
+    backgroundColor: colors.accentSoft,
+  },
   frontTerm: { alignSelf: 'stretch' },
   badge: {
     ...ROW,
@@ -64,7 +76,8 @@ const useStyles = createStyleHook(({ colors }) => ({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.pill,
-    backgroundColor: colors.accentSoft,
+    borderWidth: 1,
+    borderColor: colors.progressTrack,
   },
   rule: {
     width: 40,

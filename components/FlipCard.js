@@ -7,6 +7,7 @@ import Animated, {
 import { useAnimatedProgress } from '../hooks/useAnimatedProgress';
 import { createStyleHook } from '../hooks/useTheme';
 import { DURATIONS_MS, RADII, SPACING } from '../theme/layout';
+import { EdgeFade } from './EdgeFade';
 
 // Opacity hides the turned face: backfaceVisibility is unreliable on Android.
 const useFaceStyle = (progress, visibleAt) => {
@@ -59,12 +60,15 @@ export const FlipCard = ({
         style={[styles.face, !isFlipped && styles.inactiveFace, backStyle]}
       >
         {isFlipped && (
-          <ScrollView
-            persistentScrollbar
-            contentContainerStyle={styles.content}
-          >
-            {back}
-          </ScrollView>
+          <View style={styles.card}>
+            <ScrollView
+              persistentScrollbar
+              contentContainerStyle={styles.content}
+            >
+              {back}
+            </ScrollView>
+            <EdgeFade edge="bottom" color="surface" />
+          </View>
         )}
       </Animated.View>
     </View>
@@ -79,14 +83,13 @@ const useStyles = createStyleHook(({ colors, cardShadow }) => ({
     borderRadius: RADII.largeCard,
     backgroundColor: colors.surface,
     boxShadow: cardShadow,
-    paddingVertical: SPACING.sm,
+    padding: SPACING.sm,
   },
   inactiveFace: { pointerEvents: 'none' },
   frontScroll: { flexGrow: 1 },
   content: {
     flexGrow: 1,
-    gap: SPACING.lg,
-    paddingHorizontal: SPACING.xl,
-    paddingVertical: SPACING.lg,
+    gap: SPACING.md,
+    padding: SPACING.lg,
   },
 }));

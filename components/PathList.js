@@ -1,30 +1,45 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useCallback, useEffect, useRef } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { SPACING } from '../theme/layout';
+import { EdgeFade } from './EdgeFade';
 import { PathNode } from './PathNode';
 import { UnitHeading } from './UnitHeading';
 
-// Window height, per unit of font scale, at which a row fits above the current node.
-const MIN_HEIGHT_FOR_CONTEXT_ROW = 520;
+// Approximate heights at font scale 1: the bars, today's card and the current
+// node together, and one row.
+const RESERVED_HEIGHT = 500;
+const ROW_HEIGHT = 112;
 
 const getRowKey = row => `${row.kind}:${row.id}`;
 const getRowKind = row => row.kind;
+
+/** The current unit's heading where it fits above the current node. */
+const findTopIndex = (rows, windowHeight) => {
+  const currentIndex = rows.findIndex(row => row.isCurrent);
+  const headingIndex = rows.findLastIndex(
+    (row, index) => row.kind === 'unit' && index < currentIndex,
+  );
+  const spareRowCount = (windowHeight - RESERVED_HEIGHT) / ROW_HEIGHT;
+  if (currentIndex - headingIndex <= Math.max(1, spareRowCount)) {
+    return headingIndex;
+  }
+  return spareRowCount >= 1 ? currentIndex - 1 : currentIndex;
+};
 
 /** Opens at the current node, and follows it when a module is completed. */
 export const PathList = ({ rows, onNodePress }) => {
   const listRef = useRef(null);
   const { height, fontScale } = useWindowDimensions();
-  const contextRowCount =
-    height / fontScale < MIN_HEIGHT_FOR_CONTEXT_ROW ? 0 : 1;
-  const topIndex = rows.findIndex(row => row.isCurrent) - contextRowCount;
-  const [initialIndex] = useState(topIndex);
+  const topIndex = findTopIndex(rows, height / fontScale);
+  const shownIndexRef = useRef(topIndex);
 
   useEffect(() => {
-    if (topIndex !== initialIndex) {
+    if (topIndex !== shownIndexRef.current) {
+      shownIndexRef.current = topIndex;
       listRef.current.scrollToIndex({ index: topIndex });
     }
-  }, [topIndex, initialIndex]);
+  }, [topIndex]);
 
   const renderRow = useCallback(
     ({ item }) =>
@@ -37,18 +52,22 @@ export const PathList = ({ rows, onNodePress }) => {
   );
 
   return (
-    <FlashList
-      ref={listRef}
-      data={rows}
-      renderItem={renderRow}
-      keyExtractor={getRowKey}
-      getItemType={getRowKind}
-      initialScrollIndex={initialIndex}
-      contentContainerStyle={styles.content}
-    />
+    <View style={styles.container}>
+      <FlashList
+        ref={listRef}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={getRowKey}
+        getItemType={getRowKind}
+        initialScrollIndex={topIndex}
+        contentContainerStyle={styles.content}
+      />
+      <EdgeFade edge="top" />
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
+  container: { flex: 1 },
   content: { paddingBottom: SPACING.xl },
 });

@@ -47,7 +47,10 @@ export const QuestionView = ({
       contentContainerStyle={styles.scrollContent}
       onContentSizeChange={revealFeedback}
     >
-      <EntranceView movement="slide" style={styles.question}>
+      <EntranceView
+        movement="slide"
+        style={[styles.question, isPair && styles.pairQuestion]}
+      >
         <View style={styles.prompt}>
           <AppText variant="overline" color="accent">
             {overline}
@@ -66,7 +69,7 @@ export const QuestionView = ({
             key={option}
             label={option}
             status={getOptionStatus(index, item.correctIndex, selectedIndex)}
-            isBold={isPair}
+            isTile={isPair}
             onPress={() => onSelect(index)}
             onLayout={event => {
               optionOffsetsRef.current[index] = event.nativeEvent.layout.y;
@@ -82,6 +85,8 @@ export const QuestionView = ({
 const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1 },
   question: { ...CONTENT_COLUMN, gap: 10, paddingVertical: SPACING.sm },
-  prompt: { gap: SPACING.sm, marginBottom: SPACING.sm },
+  // Two tiles share a row, unless their names need a row each.
+  pairQuestion: { flexDirection: 'row', flexWrap: 'wrap' },
+  prompt: { width: '100%', gap: SPACING.sm, marginBottom: SPACING.xs },
   clue: { padding: SPACING.screen, marginTop: SPACING.xs },
 });

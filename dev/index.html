@@ -45,6 +45,11 @@
       body input {
         outline: none;
       }
+      /* A phone keeps the layout of a covered screen; the web navigators discard it. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       aside {
         display: none;
       }

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AchievementBadge } from '../components/AchievementBadge';
 import { AppText } from '../components/AppText';
 import { InfoRow } from '../components/IconRow';
@@ -48,23 +48,26 @@ export const ExpertChallengeScreen = ({ navigation }) => {
     <BarScreen>
       <TopBar title={SESSION_LABELS.expert} onBack={navigation.goBack} />
       <ContentScroll>
-        <View style={styles.hero}>
+        <SurfaceCard style={styles.hero}>
           <AchievementBadge
             icon={isOpen ? 'crown' : 'lock'}
             isEarned={isOpen}
             size={104}
           />
           <AppText variant="display" isCentered isHeading>
-            {isOpen
-              ? formatExpertScore(learnerData.profile.expertBestPct)
-              : 'Still locked'}
+            {isOpen ? 'The fine print' : 'Still locked'}
           </AppText>
           <AppText color="textMuted" isCentered>
             {isOpen
               ? 'The whole curriculum, at its hardest.'
               : 'It opens when every module is complete.'}
           </AppText>
-        </View>
+          {isOpen && (
+            <AppText variant="bodyBold" color="xp">
+              {formatExpertScore(learnerData.profile.expertBestPct)}
+            </AppText>
+          )}
+        </SurfaceCard>
         {!isOpen && <CurriculumProgress learnerData={learnerData} />}
         <RowCard>
           <InfoRow
@@ -107,6 +110,5 @@ const styles = StyleSheet.create({
     ...CENTERED,
     flexGrow: 1,
     gap: SPACING.sm,
-    paddingVertical: SPACING.sm,
   },
 });

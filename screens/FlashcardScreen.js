@@ -31,7 +31,7 @@ export const FlashcardScreen = ({ navigation, route }) => {
     navigation.replace(ROUTES.SUMMARY, { summary }),
   );
   const { term, cardIndex, isFlipped } = session;
-  const moduleTitle = content.getModule(term.moduleId).title;
+  const module = content.getModule(term.moduleId);
   useAnnouncement(
     isFlipped
       ? [term.fullName, term.definition].filter(Boolean).join('. ')
@@ -54,11 +54,11 @@ export const FlashcardScreen = ({ navigation, route }) => {
             front={
               <CardFront
                 term={term}
-                moduleTitle={moduleTitle}
+                module={module}
                 badge={getBadge(session)}
               />
             }
-            back={<CardBack term={term} moduleTitle={moduleTitle} />}
+            back={<CardBack term={term} module={module} />}
             accessibilityLabel={term.term}
             isFlipped={isFlipped}
             onFlip={session.flipCard}

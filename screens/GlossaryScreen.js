@@ -42,7 +42,8 @@ const EMPTY_FILTER_TEXTS = {
   },
   mastered: {
     title: 'Nothing mastered yet',
-    message: 'A term is mastered once its next review is at least a week away.',
+    message:
+      'A term is mastered once you can leave a week between its reviews.',
   },
 };
 

@@ -90,7 +90,9 @@ export const ModuleDetailScreen = ({ navigation, route }) => {
         <ModuleHeading module={module} learnerData={learnerData} />
       </TopBar>
       <ContentScroll key={module.id}>
-        <AppText color="textMuted">{module.description}</AppText>
+        <AppText variant="caption" color="textMuted">
+          {module.description}
+        </AppText>
         {actions.map(({ step, ...texts }) => {
           const isNext = step.type === nextStepType;
           return (
@@ -126,8 +128,8 @@ export const ModuleDetailScreen = ({ navigation, route }) => {
 };
 
 const useStyles = createStyleHook(({ colors }) => ({
-  heading: { ...ROW, marginTop: -SPACING.lg },
-  titles: { flex: 1, gap: SPACING.xs, paddingTop: SPACING.sm },
+  heading: { ...ROW, marginTop: -SPACING.xs },
+  titles: { flex: 1, gap: SPACING.xs },
   action: { borderWidth: 2, borderColor: colors.surface },
   nextAction: { borderColor: colors.accent },
   termsHeading: { marginTop: SPACING.sm },

@@ -20,7 +20,7 @@ const FACTS = [
   {
     icon: 'delete-outline',
     title: 'Yours to erase',
-    detail: 'Reset progress, in Settings, removes all of it.',
+    detail: 'Resetting in Settings removes it all.',
   },
 ];
 

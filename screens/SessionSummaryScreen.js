@@ -2,6 +2,7 @@ import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FontScaleLimit } from '../components/AppText';
+import { EdgeFade } from '../components/EdgeFade';
 import { MistakeList } from '../components/MistakeList';
 import { PillButton } from '../components/PillButton';
 import { RewardCard } from '../components/RewardCard';
@@ -61,32 +62,35 @@ export const SessionSummaryScreen = ({ navigation, route }) => {
   return (
     <BarScreen>
       <View style={[styles.statusBarFill, { height: insets.top }]} />
-      <ScrollView
-        ref={scrollRef}
-        bounces={false}
-        contentContainerStyle={styles.scrollContent}
-      >
-        <SummaryHeader {...outcome} />
-        <View style={styles.cards}>
-          <SummaryStats {...summary} />
-          <SurfaceCard
-            accessible
-            title={dailyProgress.isGoalMet ? 'Daily goal met' : 'Daily goal'}
-            detail={`${dailyProgress.xp} / ${dailyProgress.goalXp} XP`}
-          >
-            <XpBar fraction={dailyProgress.xp / dailyProgress.goalXp} />
-          </SurfaceCard>
-          {rewards.map((reward, index) => (
-            <RewardCard key={reward.title} {...reward} index={index} />
-          ))}
-        </View>
-        {mistakes.length > 0 && (
-          <MistakeList
-            mistakes={mistakes}
-            onExpand={y => scrollRef.current.scrollTo({ y: y - SPACING.md })}
-          />
-        )}
-      </ScrollView>
+      <View style={styles.body}>
+        <ScrollView
+          ref={scrollRef}
+          bounces={false}
+          contentContainerStyle={styles.scrollContent}
+        >
+          <SummaryHeader {...outcome} />
+          <View style={styles.cards}>
+            <SummaryStats {...summary} />
+            <SurfaceCard
+              accessible
+              title={dailyProgress.isGoalMet ? 'Daily goal met' : 'Daily goal'}
+              detail={`${dailyProgress.xp} / ${dailyProgress.goalXp} XP`}
+            >
+              <XpBar fraction={dailyProgress.xp / dailyProgress.goalXp} />
+            </SurfaceCard>
+            {rewards.map((reward, index) => (
+              <RewardCard key={reward.title} {...reward} index={index} />
+            ))}
+          </View>
+          {mistakes.length > 0 && (
+            <MistakeList
+              mistakes={mistakes}
+              onExpand={y => scrollRef.current.scrollTo({ y: y - SPACING.md })}
+            />
+          )}
+        </ScrollView>
+        <EdgeFade edge="bottom" />
+      </View>
       <ScreenFooter>
         {followUpStep && (
           <FontScaleLimit>
@@ -106,6 +110,7 @@ export const SessionSummaryScreen = ({ navigation, route }) => {
 
 const styles = StyleSheet.create({
   statusBarFill: { backgroundColor: GRADIENTS.summary[0] },
-  scrollContent: { gap: 10, paddingBottom: SPACING.xs },
+  body: { flex: 1 },
+  scrollContent: { gap: 10, paddingBottom: SPACING.lg },
   cards: { ...CONTENT_COLUMN, gap: 10, paddingTop: SPACING.xs },
 });

@@ -7,6 +7,7 @@ import {
   BarScreen,
   BottomInset,
   ContentScroll,
+  ScreenFooter,
 } from '../components/ScreenLayout';
 import { StrengthMeter } from '../components/StrengthMeter';
 import { CardHeading, RowCard, SurfaceCard } from '../components/SurfaceCard';
@@ -21,27 +22,17 @@ import { describeLock } from '../services/pathRows';
 import { describeNextReview, describeStrength } from '../services/termStrength';
 import { ROW, SPACING } from '../theme/layout';
 
-const ReviewCard = ({ cardState, today, onAddToReview }) => {
+const StrengthCard = ({ cardState, today }) => {
   const { strength, strengthLabel } = describeStrength(cardState);
   return (
-    <SurfaceCard>
-      <View accessible style={ROW}>
-        <View style={styles.texts}>
-          <AppText variant="bodyBold">{strengthLabel}</AppText>
-          <AppText variant="caption" color="textMuted">
-            {describeNextReview(cardState, today)}
-          </AppText>
-        </View>
-        <StrengthMeter strength={strength} />
+    <SurfaceCard accessible style={ROW}>
+      <View style={styles.texts}>
+        <AppText variant="bodyBold">{strengthLabel}</AppText>
+        <AppText variant="caption" color="textMuted">
+          {describeNextReview(cardState, today)}
+        </AppText>
       </View>
-      {!(cardState && isDue(cardState, today)) && (
-        <PillButton
-          label="Add to my review"
-          icon="plus"
-          isCompact
-          onPress={onAddToReview}
-        />
-      )}
+      <StrengthMeter strength={strength} />
     </SurfaceCard>
   );
 };
@@ -54,6 +45,8 @@ export const TermDetailScreen = ({ navigation, route }) => {
   const term = content.getTerm(route.params.termId);
   const module = content.getModule(term.moduleId);
   const unit = content.getUnit(module.unitId);
+  const cardState = learnerData.cardStates.get(term.id);
+  const isInReview = cardState !== undefined && isDue(cardState, today);
   const confusedTerms = content.listConfusedTerms(term.id);
   const isLocked =
     learnerData.moduleProgress.get(module.id).status === 'locked';
@@ -71,22 +64,17 @@ export const TermDetailScreen = ({ navigation, route }) => {
 
   return (
     <BarScreen>
-      <TopBar title="Term" onBack={navigation.goBack} />
+      <TopBar title={term.term} onBack={navigation.goBack} />
       <ContentScroll>
         <SurfaceCard style={styles.definition}>
-          <View style={styles.names}>
-            <AppText variant="display" isHeading>
-              {term.term}
+          {term.fullName && (
+            <AppText variant="prompt" color="accent">
+              {term.fullName}
             </AppText>
-            {term.fullName && <AppText color="accent">{term.fullName}</AppText>}
-          </View>
+          )}
           <TermDefinition term={term} />
         </SurfaceCard>
-        <ReviewCard
-          cardState={learnerData.cardStates.get(term.id)}
-          today={today}
-          onAddToReview={addToReview}
-        />
+        <StrengthCard cardState={cardState} today={today} />
         {confusedTerms.length > 0 && (
           <>
             <CardHeading title="Often confused with" />
@@ -116,14 +104,23 @@ export const TermDetailScreen = ({ navigation, route }) => {
             onPress={openModule}
           />
         </RowCard>
-        <BottomInset />
+        {isInReview && <BottomInset />}
       </ContentScroll>
+      {!isInReview && (
+        <ScreenFooter>
+          <PillButton
+            label="Add to my review"
+            icon="plus"
+            onPress={addToReview}
+          />
+        </ScreenFooter>
+      )}
     </BarScreen>
   );
 };
 
 const styles = StyleSheet.create({
   definition: { padding: SPACING.screen },
-  names: { gap: SPACING.xs },
+
   texts: { flex: 1 },
 });

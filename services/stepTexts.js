@@ -90,7 +90,7 @@ const describeModuleCards = ({ termIds }, cardStates, today) => {
 
 const describeQuiz = ({ status, bestQuizPct }) => {
   if (status === 'completed') {
-    return `Passed with ${bestQuizPct}%. Retake it any time`;
+    return `Passed with ${bestQuizPct}%`;
   }
   return bestQuizPct > 0
     ? `Score ${PASS_PCT}% to complete this module`

@@ -17,7 +17,7 @@ export const TEXT_STYLES = {
   display: createTextStyle(FONTS.bold, 28, 34),
   title: createTextStyle(FONTS.bold, 21, 28),
   prompt: createTextStyle(FONTS.bold, 19, 26),
-  lead: createTextStyle(FONTS.regular, 18, 27),
+  lead: createTextStyle(FONTS.regular, 17.5, 26),
   body: createTextStyle(FONTS.regular, 16, 23),
   bodyBold: createTextStyle(FONTS.bold, 16, 23),
   caption: createTextStyle(FONTS.regular, 13.5, 19),
