@@ -11,6 +11,7 @@ const createProject = (platform, directories) => ({
   displayName: platform,
   preset: '@react-native/jest-preset',
   haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+  globals: { PROJECT_PLATFORM: platform },
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
