@@ -11,7 +11,7 @@ import { DependencyProvider } from './context/DependencyContext';
 import { LearnerProvider } from './context/LearnerContext';
 import { ThemeProvider } from './context/ThemeContext';
 import { ToastProvider } from './context/ToastContext';
-import { useAppLifecycle } from './hooks/useAppLifecycle';
+import { useDateRefresh } from './hooks/useDateRefresh';
 import { useDependencies } from './hooks/useDependencies';
 import { useProfileField } from './hooks/useLearner';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -25,7 +25,7 @@ const renderErrorFallback = restart => (
 const LearnerApp = () => {
   const { setNativeColorScheme } = useDependencies();
   const themePreference = useProfileField('theme');
-  useAppLifecycle();
+  useDateRefresh();
 
   // The keyboard and the system bars follow the native colour scheme.
   useEffect(() => {

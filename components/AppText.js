@@ -1,7 +1,11 @@
 import { createContext, use } from 'react';
 import { Text } from 'react-native';
 import { createStyleHook } from '../hooks/useTheme';
-import { MAX_FIXED_FONT_SCALE, TEXT_STYLES } from '../theme/typography';
+import {
+  MAX_FIXED_FONT_SCALE,
+  MAX_FONT_SCALES,
+  TEXT_STYLES,
+} from '../theme/typography';
 
 const MaxFontScaleContext = createContext(undefined);
 
@@ -26,7 +30,9 @@ export const AppText = ({
   return (
     <Text
       accessibilityRole={isHeading ? 'header' : undefined}
-      maxFontSizeMultiplier={use(MaxFontScaleContext)}
+      maxFontSizeMultiplier={
+        use(MaxFontScaleContext) ?? MAX_FONT_SCALES[variant]
+      }
       style={[
         styles[variant],
         colorStyles[color],

@@ -27,7 +27,11 @@ export const CardSegment = ({
 };
 
 const useStyles = createStyleHook(({ colors }) => ({
-  segment: { backgroundColor: colors.surface },
+  // The spread covers the sub-pixel gaps between cells.
+  segment: {
+    backgroundColor: colors.surface,
+    boxShadow: `0 0 0 1px ${colors.surface}`,
+  },
   first: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
   last: {
     borderBottomLeftRadius: RADII.card,
@@ -35,6 +39,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   },
   divider: {
     height: 1,
+    marginBottom: 1,
     marginHorizontal: SPACING.lg,
     backgroundColor: colors.surfaceRaised,
   },

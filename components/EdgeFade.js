@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDependencies } from '../hooks/useDependencies';
 import { useTheme } from '../hooks/useTheme';
 
-const FADE_HEIGHT = 14;
+const FADE_HEIGHT = 12;
 
 /** Softens the `edge` ('top' or 'bottom') of its parent, where scrolling content is cut. */
 export const EdgeFade = ({ edge, color = 'background' }) => {

@@ -5,7 +5,7 @@ import { AppText } from './AppText';
 import { ContentScroll } from './ScreenLayout';
 
 // The mascot takes the height that the text and controls leave.
-const RESERVED_HEIGHT = 510;
+const RESERVED_HEIGHT = 465;
 const MAX_MASCOT_SIZE = 170;
 const MIN_MASCOT_SIZE = 64;
 

@@ -4,7 +4,7 @@ import { createStyleHook } from '../hooks/useTheme';
 import { RADII, SPACING } from '../theme/layout';
 import { AppText } from './AppText';
 import { EntranceView } from './EntranceView';
-import { TransitionGuard } from './TransitionGuard';
+import { TransitionGuard, useGuardOnUnmount } from './TransitionGuard';
 
 /** Shown while mounted. Android back and the VoiceOver escape call onDismiss. */
 export const ModalDialog = ({
@@ -16,6 +16,7 @@ export const ModalDialog = ({
 }) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  useGuardOnUnmount();
   return (
     <Modal
       transparent
@@ -62,6 +63,8 @@ const useStyles = createStyleHook(({ colors }) => ({
     alignSelf: 'center',
     gap: SPACING.sm,
     padding: SPACING.screen,
+    borderWidth: 1,
+    borderColor: colors.progressTrack,
     borderRadius: RADII.largeCard,
     backgroundColor: colors.surface,
   },

@@ -118,7 +118,7 @@ export const PathNode = memo(
 );
 
 const useStyles = createStyleHook(({ colors }) => ({
-  trail: { width: TRAIL_WIDTH, alignSelf: 'center' },
+  trail: { paddingTop: SPACING.xs, width: TRAIL_WIDTH, alignSelf: 'center' },
   node: { ...ROW, gap: SPACING.sm },
   rightNode: { flexDirection: 'row-reverse' },
   texts: { flex: 1 },

@@ -1,3 +1,5 @@
+import { NavigationContext } from '@react-navigation/native';
+import { use } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { MIN_TARGET_SIZE } from '../theme/layout';
 
@@ -6,15 +8,29 @@ export const TapTarget = ({
   accessibilityRole = 'button',
   accessibilityLabel,
   style,
+  onPress,
   ...pressableProps
-}) => (
-  <Pressable
-    accessibilityRole={accessibilityRole}
-    accessibilityLabel={accessibilityLabel}
-    style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
-    {...pressableProps}
-  />
-);
+}) => {
+  // Undefined on the error screen, which is outside the navigator.
+  const navigation = use(NavigationContext);
+
+  // Focus moves at once, so a second press cannot navigate again before the next render.
+  const handlePress = () => {
+    if (navigation?.isFocused() ?? true) {
+      onPress();
+    }
+  };
+
+  return (
+    <Pressable
+      accessibilityRole={accessibilityRole}
+      accessibilityLabel={accessibilityLabel}
+      onPress={handlePress}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      {...pressableProps}
+    />
+  );
+};
 
 const styles = StyleSheet.create({
   target: { minWidth: MIN_TARGET_SIZE, minHeight: MIN_TARGET_SIZE },

@@ -1,6 +1,8 @@
-import { useEffect, useState } from 'react';
+import { createContext, use, useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DURATIONS_MS } from '../theme/layout';
+
+const RestartGuardContext = createContext(null);
 
 /**
  * Ignores touches while the content for `transitionKey` is appearing, so that
@@ -14,23 +16,33 @@ export const TransitionGuard = ({
   const [settledKey, setSettledKey] = useState(
     isInitiallySettled ? transitionKey : null,
   );
+  const isSettled = settledKey === transitionKey;
+  const restartGuard = useCallback(() => setSettledKey(null), []);
 
   useEffect(() => {
-    const timer = setTimeout(
-      () => setSettledKey(transitionKey),
-      DURATIONS_MS.transition,
-    );
-    return () => clearTimeout(timer);
-  }, [transitionKey]);
+    if (!isSettled) {
+      const timer = setTimeout(
+        () => setSettledKey(transitionKey),
+        DURATIONS_MS.transition,
+      );
+      return () => clearTimeout(timer);
+    }
+  }, [isSettled, transitionKey]);
 
   return (
     <View
       collapsable={false}
-      style={[styles.guard, settledKey !== transitionKey && styles.blocked]}
+      style={[styles.guard, !isSettled && styles.blocked]}
     >
-      {children}
+      <RestartGuardContext value={restartGuard}>{children}</RestartGuardContext>
     </View>
   );
+};
+
+/** For an overlay: guards the controls that its removal uncovers. */
+export const useGuardOnUnmount = () => {
+  const restartGuard = use(RestartGuardContext);
+  useEffect(() => restartGuard, [restartGuard]);
 };
 
 const styles = StyleSheet.create({

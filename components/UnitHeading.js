@@ -24,7 +24,7 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     gap: SPACING.md,
     paddingTop: SPACING.lg,
-    paddingBottom: SPACING.md,
+    paddingBottom: SPACING.sm,
   },
   titles: { flex: 1 },
 });

@@ -1,4 +1,5 @@
-import { createContext, use, useState } from 'react';
+import { createContext, use, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 import { createLearnerRepository } from '../repositories/learnerRepository';
 import { DependencyContext } from './DependencyContext';
 import { ShowToastContext } from './ToastContext';
@@ -18,5 +19,17 @@ export const LearnerProvider = ({ children }) => {
         showToast("Progress couldn't be saved", 'alert-circle'),
     }),
   );
+
+  // Saves what launch reconciled, and retries on leaving the foreground.
+  useEffect(() => {
+    store.savePendingChanges();
+    const subscription = AppState.addEventListener('change', appState => {
+      if (appState !== 'active') {
+        store.savePendingChanges();
+      }
+    });
+    return () => subscription.remove();
+  }, [store]);
+
   return <LearnerContext value={store}>{children}</LearnerContext>;
 };

@@ -74,7 +74,11 @@ export const createLearnerStore = ({
       return () => listeners.delete(listener);
     },
 
-    savePendingChanges: () => saveState(),
+    savePendingChanges: () => {
+      if (state !== null) {
+        saveState();
+      }
+    },
 
     refreshDate: () => {
       if (clock.getLocalDate() !== getState().today) {

@@ -3,6 +3,7 @@ import { App } from '../App';
 import { content } from '../content';
 import { DeveloperPanel } from './DeveloperPanel';
 import { createBrowserDependencies } from './browserDependencies';
+import { simulateFontScale } from './largeText';
 
 const dependencies = { ...createBrowserDependencies(), content };
 const appRoot = createRoot(document.getElementById('root'));
@@ -19,5 +20,10 @@ document.documentElement.append(panelElement);
 createRoot(panelElement).render(
   <DeveloperPanel dependencies={dependencies} onRelaunch={launchApp} />,
 );
+
+const fontScale = new URLSearchParams(location.search).get('fontScale');
+if (fontScale) {
+  simulateFontScale(Number(fontScale));
+}
 
 launchApp();

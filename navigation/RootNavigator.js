@@ -4,7 +4,7 @@ import {
   useIsFocused,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, useState } from 'react';
+import { useMemo, useRef } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { TransitionGuard } from '../components/TransitionGuard';
 import { useProfileField } from '../hooks/useLearner';
@@ -55,7 +55,7 @@ export const RootNavigator = () => {
   const isMotionReduced = useReducedMotion();
   const isOnboarded = useProfileField('onboarded');
   const screens = isOnboarded ? ONBOARDED_SCREENS : FIRST_LAUNCH_SCREENS;
-  const [launchRouteName] = useState(Object.keys(screens)[0]);
+  const hasLaunchedRef = useRef(false);
   const navigationTheme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -65,14 +65,19 @@ export const RootNavigator = () => {
     [isDark, colors],
   );
 
-  const renderScreenLayout = ({ route, children }) => (
-    <GuardedScreen isLaunchScreen={route.name === launchRouteName}>
+  const renderScreenLayout = ({ children }) => (
+    <GuardedScreen isLaunchScreen={!hasLaunchedRef.current}>
       {children}
     </GuardedScreen>
   );
 
   return (
-    <NavigationContainer theme={navigationTheme}>
+    <NavigationContainer
+      theme={navigationTheme}
+      onReady={() => {
+        hasLaunchedRef.current = true;
+      }}
+    >
       <Stack.Navigator
         screenLayout={renderScreenLayout}
         screenOptions={{

@@ -13,13 +13,16 @@ export const createContentRepository = ({
   expertQuestions,
 }) => {
   const filesById = new Map(moduleFiles.map(file => [file.module.id, file]));
-  const units = [...manifest.units].sort(compareOrder).map(unit => ({
-    ...unit,
-    modules: moduleFiles
-      .map(file => file.module)
-      .filter(module => module.unitId === unit.id)
-      .sort(compareOrder),
-  }));
+  const units = [...manifest.units]
+    .sort(compareOrder)
+    .map(unit => ({
+      ...unit,
+      modules: moduleFiles
+        .map(file => file.module)
+        .filter(module => module.unitId === unit.id)
+        .sort(compareOrder),
+    }))
+    .filter(unit => unit.modules.length > 0);
   const modules = units.flatMap(unit => unit.modules);
   const terms = modules.flatMap(module => filesById.get(module.id).terms);
   const termsById = new Map(terms.map(term => [term.id, term]));

@@ -7,7 +7,8 @@ import { parseProfile } from './learnerSchemas';
  */
 export const MIGRATIONS = [];
 
+/** Returns `storedValues` itself only when no migration ran. */
 export const runMigrations = (storedValues, migrations) =>
   migrations
     .slice(parseProfile(storedValues.profile).schemaVersion - 1)
-    .reduce((values, migrate) => migrate(values), storedValues);
+    .reduce((values, migrate) => ({ ...migrate(values) }), storedValues);

@@ -22,7 +22,7 @@ const createPages = (content, goalPicker) => [
   {
     pose: 'idle',
     title: 'Speak fluent ESG',
-    message: 'From net zero to CSRD, in a few minutes a day.',
+    message: 'Net zero to CSRD, in minutes a day.',
     children: (
       <RowCard>
         <InfoRow

@@ -34,6 +34,9 @@ export const applyAnswers = (cardStates, answers, today) => {
  * the clock was ahead. Returns the same Map when nothing changes.
  */
 export const reconcileCardStates = (cardStates, content, today) => {
+  // A date before the content was written is a wrong clock: capping to it would
+  // erase the schedule.
+  const isDatePlausible = today >= content.verifiedMonth;
   const nextStates = new Map();
   const maxDueDates = [];
   let hasChanged = false;
@@ -44,7 +47,7 @@ export const reconcileCardStates = (cardStates, content, today) => {
     const isIncorrectDateAhead = (lastIncorrectDate ?? today) > today;
     if (!content.getTerm(termId)) {
       hasChanged = true;
-    } else if (isDueDateAhead || isIncorrectDateAhead) {
+    } else if (isDatePlausible && (isDueDateAhead || isIncorrectDateAhead)) {
       hasChanged = true;
       nextStates.set(termId, {
         ...cardState,

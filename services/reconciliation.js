@@ -8,14 +8,13 @@ import { setTotalXp } from './xp';
 
 const restoreProfile = (profile, dailyLogs) => {
   const totalXp = Math.max(profile.totalXp, sumXp(dailyLogs));
-  // Logs without onboarding mean that the stored profile was lost.
-  const isProfileLost = !profile.onboarded && dailyLogs.length > 0;
+  const hasHistory = dailyLogs.length > 0;
+  const isProfileLost =
+    hasHistory && !profile.onboarded && profile.totalXp === 0;
   return {
     ...restoreStreak(setTotalXp(profile, totalXp), dailyLogs),
-    ...(isProfileLost && {
-      onboarded: true,
-      dailyGoalXp: dailyLogs.at(-1).goalXp,
-    }),
+    onboarded: profile.onboarded || hasHistory,
+    dailyGoalXp: isProfileLost ? dailyLogs.at(-1).goalXp : profile.dailyGoalXp,
   };
 };
 

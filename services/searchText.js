@@ -1,37 +1,53 @@
 /**
- * Reduces text to lowercase ASCII words separated by single spaces, with digits
- * split from letters: "CO₂e" becomes "co 2 e".
+ * Splits text into lowercase ASCII words, with digits apart from letters:
+ * "CO₂e" becomes ['co', '2', 'e'].
  */
-export const normalizeText = text =>
+export const splitWords = text =>
   text
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f'’]/g, '')
-    .replace(/&/g, ' and ')
-    .match(/[a-z]+|\d+/g)
-    ?.join(' ') ?? '';
+    .replaceAll('&', ' and ')
+    .match(/[a-z]+|\d+/g) ?? [];
 
 // Both the query and the content pass through these replacements, so a result
 // need only be the same for both spellings, not a real word.
 const STEM_REPLACEMENTS = [
-  [/([iy])z/g, '$1s'],
-  [/\Bour/g, 'or'],
-  [/ies\b/g, 'y'],
-  [/(ss|x|ch|sh)es\b/g, '$1'],
-  [/\B([^s ])s\b/g, '$1'],
-  [/([bt])re\b/g, '$1er'],
-  [/ence\b/g, 'ense'],
-  [/gramme\b/g, 'gram'],
-  [/sulph/g, 'sulf'],
-  [/isor\b/g, 'iser'],
+  [/([iy])z/, '$1s'],
+  [/\Bour/, 'or'],
+  [/ies$/, 'y'],
+  [/(ss|x|ch|sh)es$/, '$1'],
+  [/\B([^s])s$/, '$1'],
+  [/([bt])re$/, '$1er'],
+  [/ence$/, 'ense'],
+  [/gramme$/, 'gram'],
+  [/sulph/, 'sulf'],
+  [/isor$/, 'iser'],
+  [/^art$/, 'article'],
+  [/^0$/, 'zero'],
 ];
+const ANY_STEM_PATTERN = new RegExp(
+  STEM_REPLACEMENTS.map(([pattern]) => pattern.source).join('|'),
+);
 
-/** Maps plurals and US spellings in normalised text to one form. */
-export const stemText = normalizedText =>
+// The content repeats each word about seven times.
+const stemsByWord = new Map();
+
+const applyReplacements = word =>
   STEM_REPLACEMENTS.reduce(
-    (text, [pattern, replacement]) => text.replace(pattern, replacement),
-    normalizedText,
+    (stem, [pattern, replacement]) => stem.replace(pattern, replacement),
+    word,
   );
+
+/** Maps the plural, US and British spellings of a word to one form. */
+export const stemWord = word => {
+  let stem = stemsByWord.get(word);
+  if (stem === undefined) {
+    stem = ANY_STEM_PATTERN.test(word) ? applyReplacements(word) : word;
+    stemsByWord.set(word, stem);
+  }
+  return stem;
+};
 
 /** True when at most one insertion, deletion, substitution or transposition separates the texts. */
 export const isWithinOneEdit = (first, second) => {

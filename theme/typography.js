@@ -32,3 +32,6 @@ export const TEXT_STYLES = {
 
 /** Limit on the system text size in bars and charts, which cannot scroll. */
 export const MAX_FIXED_FONT_SCALE = 1.3;
+
+/** Limits by variant, at which a long word still fits a phone's width. */
+export const MAX_FONT_SCALES = { display: 1.4, title: 1.7 };

@@ -52,6 +52,21 @@ test.each([
   expectFirstResult(query, expectedId);
 });
 
+test.each([
+  ['crsd', 'csrd'],
+  ['art 8', 'article-8-product'],
+  ['sfdr article 8', 'article-8-product'],
+  ['net 0', 'net-zero'],
+  ['decarbonize', 'decarbonisation'],
+  ['whistleblowers', 'whistleblowing'],
+])('the shorthand "%s" finds %s first', (query, expectedId) => {
+  expectFirstResult(query, expectedId);
+});
+
+test('a word of a term ranks above the start of another term’s alias', () => {
+  expect(searchIds('bond')[0]).toMatch(/-bond$/);
+});
+
 test('every term, full name and alias finds its own term first', () => {
   expect(names.filter(({ id, name }) => searchIds(name)[0] !== id)).toEqual([]);
 });

@@ -1,7 +1,7 @@
 import {
   isWithinOneEdit,
-  normalizeText,
-  stemText,
+  splitWords,
+  stemWord,
 } from '../../services/searchText';
 
 test.each([
@@ -10,8 +10,8 @@ test.each([
   ['Workers’ rights', 'workers rights'],
   ['D&I', 'd and i'],
   ['🌱?!', ''],
-])('normalizeText converts "%s" to "%s"', (text, expectedText) => {
-  expect(normalizeText(text)).toBe(expectedText);
+])('splitWords converts "%s" to "%s"', (text, expectedText) => {
+  expect(splitWords(text).join(' ')).toBe(expectedText);
 });
 
 test.each([
@@ -24,7 +24,7 @@ test.each([
   ['policies', 'policy'],
   ['taxes', 'tax'],
 ])('"%s" and "%s" have the same stem', (firstText, secondText) => {
-  expect(stemText(firstText)).toBe(stemText(secondText));
+  expect(stemWord(firstText)).toBe(stemWord(secondText));
 });
 
 test.each([

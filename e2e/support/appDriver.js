@@ -15,7 +15,11 @@ const escapeRegExp = text => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
 export const buildSeed = name => SEEDS[name](bundledContent, getToday());
 
 /** Drives the preview in `page` as a learner would. */
-export const createAppDriver = page => {
+export const createAppDriver = (
+  page,
+  pagePath,
+  clickLocator = locator => locator.click(),
+) => {
   /** The control whose label is `label`, or continues from it after a comma. */
   const getControl = (label, role = 'button') =>
     page.getByRole(role, { name: new RegExp(`^${escapeRegExp(label)}(,|$)`) });
@@ -23,7 +27,7 @@ export const createAppDriver = page => {
   const getText = text =>
     page.getByText(text, { exact: true }).filter({ visible: true }).last();
 
-  const tap = (label, role) => getControl(label, role).last().click();
+  const tap = (label, role) => clickLocator(getControl(label, role).last());
 
   const launch = async (storedValues = {}) => {
     await page.addInitScript(values => {
@@ -34,7 +38,7 @@ export const createAppDriver = page => {
         }
       }
     }, storedValues);
-    await page.goto('/');
+    await page.goto(pagePath);
   };
 
   const findOptions = async () => {
@@ -56,7 +60,7 @@ export const createAppDriver = page => {
   const selectOption = async isCorrect => {
     const { correctLabel, wrongLabel } = await findOptions();
     const name = isCorrect ? correctLabel : wrongLabel;
-    await page.getByRole('button', { name, exact: true }).click();
+    await clickLocator(page.getByRole('button', { name, exact: true }));
   };
 
   /** Answers the first `correctCount` of `itemCount` items correctly. */

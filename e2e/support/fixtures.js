@@ -4,7 +4,8 @@ import { createAppDriver } from './appDriver';
 /** Provides `app`, and fails any test during which the page logs an error or a warning. */
 export const test = baseTest.extend({
   allowsConsoleErrors: [false, { option: true }],
-  app: async ({ page, allowsConsoleErrors }, provide) => {
+  pagePath: ['/', { option: true }],
+  app: async ({ page, pagePath, allowsConsoleErrors }, provide) => {
     const messages = [];
     page.on('pageerror', error => messages.push(error.message));
     page.on('console', message => {
@@ -12,7 +13,7 @@ export const test = baseTest.extend({
         messages.push(message.text());
       }
     });
-    await provide(createAppDriver(page));
+    await provide(createAppDriver(page, pagePath));
     if (!allowsConsoleErrors) {
       expect(messages).toEqual([]);
     }

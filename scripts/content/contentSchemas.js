@@ -4,6 +4,7 @@ const IdSchema = v.pipe(v.string(), v.regex(/^[a-z0-9]+(-[a-z0-9]+)*$/));
 const TextSchema = v.pipe(
   v.string(),
   v.regex(/^\S+( \S+)*$/, 'must be non-empty, with single spaces only'),
+  v.regex(/^[^"“”]*$/, 'must use single quotation marks'),
 );
 const MonthSchema = v.pipe(v.string(), v.regex(/^\d{4}-(0[1-9]|1[0-2])$/));
 const OrderSchema = v.pipe(v.number(), v.integer(), v.minValue(1));

@@ -5,16 +5,17 @@ import { useLearnerStore } from './useLearner';
 
 const MINUTE_MS = 60000;
 
-/** Keeps the store's date current, and saves at launch and on leaving the foreground. */
-export const useAppLifecycle = () => {
+/** Keeps the store's date current at midnight and on return to the foreground. */
+export const useDateRefresh = () => {
   const store = useLearnerStore();
   const { clock } = useDependencies();
 
   useEffect(() => {
-    store.savePendingChanges();
-    const subscription = AppState.addEventListener('change', appState =>
-      appState === 'active' ? store.refreshDate() : store.savePendingChanges(),
-    );
+    const subscription = AppState.addEventListener('change', appState => {
+      if (appState === 'active') {
+        store.refreshDate();
+      }
+    });
     return () => subscription.remove();
   }, [store]);
 
