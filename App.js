@@ -13,7 +13,7 @@ import { ThemeProvider } from './context/ThemeContext';
 import { ToastProvider } from './context/ToastContext';
 import { useDateRefresh } from './hooks/useDateRefresh';
 import { useDependencies } from './hooks/useDependencies';
-import { useProfileField } from './hooks/useLearner';
+import { useLearnerStore, useProfileField } from './hooks/useLearner';
 import { RootNavigator } from './navigation/RootNavigator';
 
 const renderErrorFallback = restart => (
@@ -24,8 +24,12 @@ const renderErrorFallback = restart => (
 
 const LearnerApp = () => {
   const { setNativeColorScheme } = useDependencies();
+  const store = useLearnerStore();
   const themePreference = useProfileField('theme');
   useDateRefresh();
+
+  // Saves what launch reconciled, or what was unsaved before a restart.
+  useEffect(() => store.savePendingChanges(), [store]);
 
   // The keyboard and the system bars follow the native colour scheme.
   useEffect(() => {

@@ -20,9 +20,8 @@ export const LearnerProvider = ({ children }) => {
     }),
   );
 
-  // Saves what launch reconciled, and retries on leaving the foreground.
+  // Retries a failed save on leaving the foreground, also from the error screen.
   useEffect(() => {
-    store.savePendingChanges();
     const subscription = AppState.addEventListener('change', appState => {
       if (appState !== 'active') {
         store.savePendingChanges();
