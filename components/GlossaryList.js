@@ -1,17 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CONTENT_COLUMN, SPACING } from '../theme/layout';
 import { AppText } from './AppText';
 import { CardSegment } from './CardSegment';
+import { RowList } from './RowList';
 import { BottomInset } from './ScreenLayout';
 import { TermRow } from './TermRow';
 
 // A new search starts at the top, instead of following the row that was visible.
 const FREE_CONTENT_POSITION = { disabled: true };
-
-const getRowKey = row => `${row.kind}:${row.id}`;
-const getRowKind = row => row.kind;
 
 /** Scrolls to the top whenever `searchKey` changes. */
 export const GlossaryList = memo(
@@ -51,12 +48,11 @@ export const GlossaryList = memo(
     );
 
     return (
-      <FlashList
+      <RowList
         ref={listRef}
         data={rows}
         renderItem={renderRow}
-        keyExtractor={getRowKey}
-        getItemType={getRowKind}
+
         maintainVisibleContentPosition={FREE_CONTENT_POSITION}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

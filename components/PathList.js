@@ -1,18 +1,15 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { SPACING } from '../theme/layout';
 import { EdgeFade } from './EdgeFade';
 import { PathNode } from './PathNode';
+import { RowList } from './RowList';
 import { UnitHeading } from './UnitHeading';
 
 // Approximate heights at font scale 1: the bars, today's card and the current
 // node together, and one row.
 const RESERVED_HEIGHT = 500;
 const ROW_HEIGHT = 112;
-
-const getRowKey = row => `${row.kind}:${row.id}`;
-const getRowKind = row => row.kind;
 
 /** The current unit's heading where it fits above the current node. */
 const findTopIndex = (rows, windowHeight) => {
@@ -53,12 +50,11 @@ export const PathList = ({ rows, onNodePress }) => {
 
   return (
     <View style={styles.container}>
-      <FlashList
+      <RowList
         ref={listRef}
         data={rows}
         renderItem={renderRow}
-        keyExtractor={getRowKey}
-        getItemType={getRowKind}
+
         initialScrollIndex={topIndex}
         contentContainerStyle={styles.content}
       />

@@ -5,6 +5,7 @@ import { CENTERED, DURATIONS_MS, RADII, SPACING } from '../theme/layout';
 import { AcornMascot } from './AcornMascot';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
+import { DeferredContent } from './DeferredContent';
 import { EntranceView } from './EntranceView';
 
 const SHORT_SCREEN_HEIGHT = 700;
@@ -26,17 +27,19 @@ export const SummaryHeader = ({ title, message, pose }) => {
   return (
     <LinearGradient colors={GRADIENTS.summary} style={styles.header}>
       <View style={styles.stage}>
-        {pose === 'celebrating' &&
-          CONFETTI.map(({ position, ...iconProps }, index) => (
-            <EntranceView
-              key={index}
-              movement="pop"
-              delayMs={DURATIONS_MS.transition + index * CONFETTI_STAGGER_MS}
-              style={[styles.confetti, position]}
-            >
-              <AppIcon {...iconProps} />
-            </EntranceView>
-          ))}
+        <DeferredContent>
+          {pose === 'celebrating' &&
+            CONFETTI.map(({ position, ...iconProps }, index) => (
+              <EntranceView
+                key={index}
+                movement="pop"
+                delayMs={DURATIONS_MS.transition + index * CONFETTI_STAGGER_MS}
+                style={[styles.confetti, position]}
+              >
+                <AppIcon {...iconProps} />
+              </EntranceView>
+            ))}
+        </DeferredContent>
         <EntranceView movement="pop" durationMs={DURATIONS_MS.progress}>
           <AcornMascot
             pose={pose}

@@ -1,7 +1,8 @@
 import { useCallback, useDeferredValue, useState } from 'react';
-import { Keyboard, KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { AppText, FontScaleLimit } from '../components/AppText';
 import { FilterRow } from '../components/ChoicePills';
+import { DeferredContent } from '../components/DeferredContent';
 import { GlossaryList } from '../components/GlossaryList';
 import { MascotMessage } from '../components/MascotMessage';
 import { PillButton } from '../components/PillButton';
@@ -121,23 +122,27 @@ export const GlossaryScreen = ({ navigation, route }) => {
           selectedValue={filter}
           onSelect={setFilter}
         />
-        {rows.length > 0 ? (
-          <GlossaryList
-            rows={rows}
-            searchKey={`${filter}:${query}`}
-            getStrengthProps={getStrengthProps}
-            onTermPress={openTerm}
-          />
-        ) : (
-          <ContentScroll>
-            <EmptyResults
-              query={query}
-              filter={filter}
-              unfilteredCount={unfilteredCount}
-              onShowAll={() => setFilter('all')}
-            />
-          </ContentScroll>
-        )}
+        <View style={styles.container}>
+          {rows.length > 0 ? (
+            <DeferredContent>
+              <GlossaryList
+                rows={rows}
+                searchKey={`${filter}:${query}`}
+                getStrengthProps={getStrengthProps}
+                onTermPress={openTerm}
+              />
+            </DeferredContent>
+          ) : (
+            <ContentScroll>
+              <EmptyResults
+                query={query}
+                filter={filter}
+                unfilteredCount={unfilteredCount}
+                onShowAll={() => setFilter('all')}
+              />
+            </ContentScroll>
+          )}
+        </View>
         {filter === 'weak' && !query && rows.length > 0 && (
           <ScreenFooter>
             <FontScaleLimit>

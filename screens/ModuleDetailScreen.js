@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../components/AppText';
+import { DeferredContent } from '../components/DeferredContent';
 import { GoalRing } from '../components/GoalRing';
 import { ActionRow } from '../components/IconRow';
 import {
@@ -111,16 +112,18 @@ export const ModuleDetailScreen = ({ navigation, route }) => {
         <View style={styles.termsHeading}>
           <CardHeading title="Terms" />
         </View>
-        <RowCard>
-          {module.termIds.map(termId => (
-            <TermRow
-              key={termId}
-              term={content.getTerm(termId)}
-              {...describeStrength(learnerData.cardStates.get(termId))}
-              onPress={openTerm}
-            />
-          ))}
-        </RowCard>
+        <DeferredContent>
+          <RowCard>
+            {module.termIds.map(termId => (
+              <TermRow
+                key={termId}
+                term={content.getTerm(termId)}
+                {...describeStrength(learnerData.cardStates.get(termId))}
+                onPress={openTerm}
+              />
+            ))}
+          </RowCard>
+        </DeferredContent>
         <BottomInset />
       </ContentScroll>
     </BarScreen>
