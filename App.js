@@ -47,9 +47,9 @@ const LearnerApp = () => {
 };
 
 /**
- * The props are storage, soundPlayer, clock, LinearGradient, content and
- * setNativeColorScheme; docs/architecture.md describes them. The learner store
- * is above the error boundary, so a restart keeps unsaved changes.
+ * The props are storage, soundPlayer, clock, LinearGradient, content, announce
+ * and setNativeColorScheme; docs/architecture.md describes them. The learner
+ * store is above the error boundary, so a restart keeps unsaved changes.
  */
 export const App = dependencies => (
   <GestureHandlerRootView>

@@ -4,6 +4,7 @@ import { App } from './App';
 import { name as appName } from './app.json';
 import { content } from './content';
 import { createMmkvStorage } from './platform/mmkvStorage';
+import { announce } from './platform/screenReader';
 import { createSoundPlayer } from './platform/soundPlayer';
 import { systemClock } from './platform/systemClock';
 
@@ -13,6 +14,7 @@ const dependencies = {
   clock: systemClock,
   LinearGradient,
   content,
+  announce,
   setNativeColorScheme: Appearance.setColorScheme,
 };
 

@@ -56,6 +56,8 @@ const Connector = ({ side, isTravelled }) => {
   return (
     <Svg aria-hidden width={TRAIL_WIDTH} height={CONNECTOR_HEIGHT}>
       <Path
+        // iOS keeps the old dash array when the prop is cleared.
+        key={isTravelled ? 'solid' : 'dotted'}
         d={CONNECTOR_PATHS[side]}
         fill="none"
         stroke={isTravelled ? colors.accentMuted : colors.progressTrack}

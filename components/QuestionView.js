@@ -47,36 +47,38 @@ export const QuestionView = ({
       contentContainerStyle={styles.scrollContent}
       onContentSizeChange={revealFeedback}
     >
-      <EntranceView
-        movement="slide"
-        style={[styles.question, isPair && styles.pairQuestion]}
-      >
-        <View style={styles.prompt}>
-          <AppText variant="overline" color="accent">
-            {overline}
-          </AppText>
-          <AppText variant={isPair ? 'title' : 'prompt'} isHeading>
-            {isPair ? 'Which term is this?' : item.prompt}
-          </AppText>
-          {isPair && (
-            <SurfaceCard style={styles.clue}>
-              <AppText variant="lead">{item.prompt}</AppText>
-            </SurfaceCard>
-          )}
-        </View>
-        {item.options.map((option, index) => (
-          <AnswerOption
-            key={option}
-            label={option}
-            status={getOptionStatus(index, item.correctIndex, selectedIndex)}
-            isTile={isPair}
-            onPress={() => onSelect(index)}
-            onLayout={event => {
-              optionOffsetsRef.current[index] = event.nativeEvent.layout.y;
-            }}
-          />
-        ))}
-      </EntranceView>
+      <View style={CONTENT_COLUMN}>
+        <EntranceView
+          movement="slide"
+          style={[styles.question, isPair && styles.pairQuestion]}
+        >
+          <View style={styles.prompt}>
+            <AppText variant="overline" color="accent">
+              {overline}
+            </AppText>
+            <AppText variant={isPair ? 'title' : 'prompt'} isHeading>
+              {isPair ? 'Which term is this?' : item.prompt}
+            </AppText>
+            {isPair && (
+              <SurfaceCard style={styles.clue}>
+                <AppText variant="lead">{item.prompt}</AppText>
+              </SurfaceCard>
+            )}
+          </View>
+          {item.options.map((option, index) => (
+            <AnswerOption
+              key={option}
+              label={option}
+              status={getOptionStatus(index, item.correctIndex, selectedIndex)}
+              isTile={isPair}
+              onPress={() => onSelect(index)}
+              onLayout={event => {
+                optionOffsetsRef.current[index] = event.nativeEvent.layout.y;
+              }}
+            />
+          ))}
+        </EntranceView>
+      </View>
       {feedback}
     </ScrollView>
   );
@@ -84,7 +86,8 @@ export const QuestionView = ({
 
 const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1 },
-  question: { ...CONTENT_COLUMN, gap: 10, paddingVertical: SPACING.sm },
+  // No horizontal padding here: Yoga ignores it in a child's percentage minWidth.
+  question: { gap: 10, paddingVertical: SPACING.sm },
   // Two tiles share a row, unless their names need a row each.
   pairQuestion: { flexDirection: 'row', flexWrap: 'wrap' },
   prompt: { width: '100%', gap: SPACING.sm, marginBottom: SPACING.xs },

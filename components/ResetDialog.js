@@ -1,8 +1,8 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { createStyleHook, useTheme } from '../hooks/useTheme';
-import { MIN_TARGET_SIZE, RADII, SPACING } from '../theme/layout';
+import { DURATIONS_MS, MIN_TARGET_SIZE, RADII, SPACING } from '../theme/layout';
 import { FONTS, TEXT_STYLES } from '../theme/typography';
 import { AppText } from './AppText';
 import { ModalDialog } from './ModalDialog';
@@ -17,7 +17,17 @@ export const ResetDialog = ({ onReset, onDismiss }) => {
   const { colors } = useTheme();
   const [typedText, setTypedText] = useState('');
   const [errorMessage, setErrorMessage] = useState(null);
+  const inputRef = useRef(null);
   useAnnouncement(errorMessage);
+
+  // With autoFocus, Android requests the keyboard before the dialog's window can take it.
+  useEffect(() => {
+    const timer = setTimeout(
+      () => inputRef.current.focus(),
+      DURATIONS_MS.transition,
+    );
+    return () => clearTimeout(timer);
+  }, []);
 
   const changeText = text => {
     setTypedText(text);
@@ -40,13 +50,14 @@ export const ResetDialog = ({ onReset, onDismiss }) => {
     >
       <AppText variant="captionBold">{FIELD_LABEL}</AppText>
       <TextInput
+        ref={inputRef}
         accessibilityLabel={FIELD_LABEL}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
-        autoFocus
         returnKeyType="done"
-        selectionColor={colors.accent}
+        cursorColor={colors.accent}
+        selectionColor={colors.accentMuted}
         value={typedText}
         onChangeText={changeText}
         onSubmitEditing={submitReset}

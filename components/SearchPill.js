@@ -46,7 +46,7 @@ export const SearchField = ({ value, autoFocus, onChangeText }) => {
         placeholder={PLACEHOLDER}
         placeholderTextColor={colors.onFieldMuted}
         returnKeyType="search"
-        selectionColor={colors.primaryTrack}
+        selectionColor={colors.fieldSelection}
         value={value}
         onChangeText={onChangeText}
         style={styles.input}

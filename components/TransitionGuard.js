@@ -47,5 +47,6 @@ export const useGuardOnUnmount = () => {
 
 const styles = StyleSheet.create({
   guard: { flex: 1 },
-  blocked: { pointerEvents: 'none' },
+  // With 'none', iOS would also refuse keyboard focus to a field inside.
+  blocked: { pointerEvents: 'box-only' },
 });

@@ -1,5 +1,5 @@
-import { createContext, useCallback, useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { createContext, use, useCallback, useEffect, useState } from 'react';
+import { DependencyContext } from './DependencyContext';
 
 const TOAST_DURATION_MS = 3500;
 
@@ -8,12 +8,16 @@ export const ToastContext = createContext(null);
 export const ShowToastContext = createContext(null);
 
 export const ToastProvider = ({ children }) => {
+  const { announce } = use(DependencyContext);
   const [toast, setToast] = useState(null);
 
-  const showToast = useCallback((message, icon) => {
-    setToast({ message, icon });
-    AccessibilityInfo.announceForAccessibility(message);
-  }, []);
+  const showToast = useCallback(
+    (message, icon) => {
+      setToast({ message, icon });
+      announce(message);
+    },
+    [announce],
+  );
 
   useEffect(() => {
     if (toast) {

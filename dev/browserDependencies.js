@@ -34,6 +34,7 @@ export const createBrowserDependencies = () => ({
     getLocalDate: () => addDays(systemClock.getLocalDate(), getDayOffset()),
   },
   LinearGradient: CssGradient,
+  announce: message => console.debug(`Screen reader: ${message}`),
   setNativeColorScheme: scheme => {
     document.documentElement.style.colorScheme =
       scheme === 'unspecified' ? 'light dark' : scheme;

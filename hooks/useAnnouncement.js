@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useDependencies } from './useDependencies';
 
 /** Has the screen reader speak `message` whenever it changes to a non-empty value. */
 export const useAnnouncement = message => {
+  const { announce } = useDependencies();
   useEffect(() => {
     if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
+      announce(message);
     }
-  }, [message]);
+  }, [announce, message]);
 };

@@ -45,8 +45,16 @@ export const useSession = ({ type, moduleId }, createState, onShowSummary) => {
 
   const closeSession = () => updateState(() => ({ isClosed: true }));
 
-  usePreventRemove(state.responses.length > 0 && !state.isClosed, ({ data }) =>
-    state.summary ? closeSession() : setQuitAction(data.action),
+  usePreventRemove(
+    state.responses.length > 0 && !state.isClosed,
+    ({ data }) => {
+      if (state.summary) {
+        closeSession();
+      } else {
+        // Going back from the confirmation dismisses it.
+        setQuitAction(quitAction ? null : data.action);
+      }
+    },
   );
 
   const showSummary = useEffectEvent(() => onShowSummary(state.summary));

@@ -5,6 +5,7 @@ const SHARED_COLORS = {
   onPrimary: '#FFFFFF',
   onPrimaryMuted: '#DDE7DD',
   field: '#F4F6F1',
+  fieldSelection: '#709775',
   onField: '#131313',
   onFieldMuted: '#5B655C',
   gold: '#F5D061',

@@ -1,5 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { Modal, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { content } from '../../content';
 import {
   answerItems,
@@ -105,12 +104,12 @@ test('quitting a quiz keeps no weak term, XP or record', () => {
   expect(app.readStoredValue('sessionRecords')).toBeNull();
 });
 
-test('the close request of the dialog resumes the session', () => {
+test('going back from the confirmation resumes the session', () => {
   startSession('Quiz');
   answerItems(1);
   press('Close');
 
-  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+  goBackBySystem();
 
   expectNoText(DIALOG_TITLE);
   expectText('2 / 3');

@@ -32,7 +32,7 @@ export const resetSystem = colorScheme => {
   AppState.addEventListener.mockImplementation((eventName, listener) => ({
     remove: addListener(appStateListeners, listener),
   }));
-  AccessibilityInfo.announceForAccessibility.mockClear();
+  AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
 };
 
 export const advanceTimers = durationMs =>
@@ -48,7 +48,9 @@ export const setSystemColorScheme = colorScheme =>
   });
 
 export const getAnnouncements = () =>
-  AccessibilityInfo.announceForAccessibility.mock.calls.flat();
+  AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(
+    ([message]) => message,
+  );
 
 /** Android sends the back key to an open Modal, and otherwise to BackHandler. */
 const pressHardwareBack = () => {

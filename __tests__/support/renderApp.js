@@ -5,6 +5,7 @@ import { createFakeClock } from '../../dev/fakeClock';
 import { createFakeSoundPlayer } from '../../dev/fakeSoundPlayer';
 import { createFakeStorage } from '../../dev/fakeStorage';
 import { writeStoredLearner } from '../../dev/seededLearners';
+import { announce } from '../../platform/screenReader';
 import { advanceTimers, resetSystem } from './appSystem';
 import { TODAY, buildContent, buildLearner } from './screenFixtures';
 
@@ -32,6 +33,7 @@ export const renderApp = ({
     clock: createFakeClock(TODAY),
     soundPlayer: createFakeSoundPlayer(),
     LinearGradient: View,
+    announce,
     setNativeColorScheme: jest.fn(),
   };
   let renderResult;
