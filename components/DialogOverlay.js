@@ -2,6 +2,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook } from '../hooks/useTheme';
 import { RADII, SPACING } from '../theme/layout';
+import { scaleSize } from '../utils/dimensions';
 import { AppText } from './AppText';
 import { EntranceView } from './EntranceView';
 import { TransitionGuard, useGuardOnUnmount } from './TransitionGuard';
@@ -53,7 +54,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   scrollContent: { flexGrow: 1, justifyContent: 'center', padding: SPACING.md },
   dialog: {
     width: '100%',
-    maxWidth: 350,
+    maxWidth: scaleSize(350),
     alignSelf: 'center',
     gap: SPACING.sm,
     padding: SPACING.screen,

@@ -66,7 +66,7 @@ const useStyles = createStyleHook(({ colors, raisedShadow }) => ({
     ...CONTENT_COLUMN,
     gap: SPACING.sm,
     paddingTop: SPACING.screen,
-    paddingBottom: SPACING.xs,
+    paddingBottom: SPACING.md,
   },
   heading: {
     ...ROW,

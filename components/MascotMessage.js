@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { CENTERED, SPACING } from '../theme/layout';
+import { scaleSize } from '../utils/dimensions';
 import { AcornMascot } from './AcornMascot';
 import { AppText } from './AppText';
 
@@ -19,5 +20,5 @@ export const MascotMessage = ({ pose, title, message, children }) => (
 
 const styles = StyleSheet.create({
   container: { ...CENTERED, gap: SPACING.sm, paddingVertical: SPACING.screen },
-  message: { maxWidth: 320, marginBottom: SPACING.sm },
+  message: { maxWidth: scaleSize(320), marginBottom: SPACING.sm },
 });

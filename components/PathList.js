@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useRef } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { SPACING } from '../theme/layout';
+import { scaleSize } from '../utils/dimensions';
 import { EdgeFade } from './EdgeFade';
 import { PathNode } from './PathNode';
 import { RowList } from './RowList';
@@ -8,8 +9,8 @@ import { UnitHeading } from './UnitHeading';
 
 // Approximate heights at font scale 1: the bars, today's card and the current
 // node together, and one row.
-const RESERVED_HEIGHT = 500;
-const ROW_HEIGHT = 112;
+const RESERVED_HEIGHT = scaleSize(500);
+const ROW_HEIGHT = scaleSize(112);
 
 /** The current unit's heading where it fits above the current node. */
 const findTopIndex = (rows, windowHeight) => {

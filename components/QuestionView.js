@@ -1,10 +1,25 @@
 import { useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  useWindowDimensions,
+} from 'react-native';
 import { CONTENT_COLUMN, SPACING } from '../theme/layout';
 import { AnswerOption } from './AnswerOption';
 import { AppText } from './AppText';
 import { EntranceView } from './EntranceView';
 import { SurfaceCard } from './SurfaceCard';
+
+// Characters, at font scale 1, of the longest word that fits half a small phone.
+const MAX_TILE_WORD_LENGTH = 14;
+// On a taller window the question moves down, toward the feedback.
+const MAX_PHONE_HEIGHT = 940;
+
+const canUseTiles = (options, fontScale) =>
+  options
+    .flatMap(option => option.split(/[ -]/))
+    .every(word => word.length * fontScale <= MAX_TILE_WORD_LENGTH);
 
 const getOptionStatus = (optionIndex, correctIndex, selectedIndex) => {
   if (selectedIndex === null) {
@@ -30,6 +45,9 @@ export const QuestionView = ({
 }) => {
   const scrollRef = useRef(null);
   const optionOffsetsRef = useRef([]);
+  const { height, fontScale } = useWindowDimensions();
+  const hasTiles = isPair && canUseTiles(item.options, fontScale);
+  const paddingTop = Math.max(0, height - MAX_PHONE_HEIGHT) / 2;
 
   const revealFeedback = () => {
     if (selectedIndex !== null) {
@@ -47,38 +65,36 @@ export const QuestionView = ({
       contentContainerStyle={styles.scrollContent}
       onContentSizeChange={revealFeedback}
     >
-      <View style={CONTENT_COLUMN}>
-        <EntranceView
-          movement="slide"
-          style={[styles.question, isPair && styles.pairQuestion]}
-        >
-          <View style={styles.prompt}>
-            <AppText variant="overline" color="accent">
-              {overline}
-            </AppText>
-            <AppText variant={isPair ? 'title' : 'prompt'} isHeading>
-              {isPair ? 'Which term is this?' : item.prompt}
-            </AppText>
-            {isPair && (
-              <SurfaceCard style={styles.clue}>
-                <AppText variant="lead">{item.prompt}</AppText>
-              </SurfaceCard>
-            )}
-          </View>
-          {item.options.map((option, index) => (
-            <AnswerOption
-              key={option}
-              label={option}
-              status={getOptionStatus(index, item.correctIndex, selectedIndex)}
-              isTile={isPair}
-              onPress={() => onSelect(index)}
-              onLayout={event => {
-                optionOffsetsRef.current[index] = event.nativeEvent.layout.y;
-              }}
-            />
-          ))}
-        </EntranceView>
-      </View>
+      <EntranceView
+        movement="slide"
+        style={[styles.question, hasTiles && styles.tiles]}
+      >
+        <View style={[styles.prompt, { paddingTop }]}>
+          <AppText variant="overline" color="accent">
+            {overline}
+          </AppText>
+          <AppText variant={isPair ? 'title' : 'prompt'} isHeading>
+            {isPair ? 'Which term is this?' : item.prompt}
+          </AppText>
+          {isPair && (
+            <SurfaceCard style={styles.clue}>
+              <AppText variant="lead">{item.prompt}</AppText>
+            </SurfaceCard>
+          )}
+        </View>
+        {item.options.map((option, index) => (
+          <AnswerOption
+            key={option}
+            label={option}
+            status={getOptionStatus(index, item.correctIndex, selectedIndex)}
+            isTile={hasTiles}
+            onPress={() => onSelect(index)}
+            onLayout={event => {
+              optionOffsetsRef.current[index] = event.nativeEvent.layout.y;
+            }}
+          />
+        ))}
+      </EntranceView>
       {feedback}
     </ScrollView>
   );
@@ -86,10 +102,8 @@ export const QuestionView = ({
 
 const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1 },
-  // No horizontal padding here: Yoga ignores it in a child's percentage minWidth.
-  question: { gap: 10, paddingVertical: SPACING.sm },
-  // Two tiles share a row, unless their names need a row each.
-  pairQuestion: { flexDirection: 'row', flexWrap: 'wrap' },
+  question: { ...CONTENT_COLUMN, gap: 10, paddingVertical: SPACING.sm },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap' },
   prompt: { width: '100%', gap: SPACING.sm, marginBottom: SPACING.xs },
   clue: { padding: SPACING.screen, marginTop: SPACING.xs },
 });

@@ -2,6 +2,7 @@ import { ScrollView, StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook, useTheme } from '../hooks/useTheme';
 import { CONTENT_COLUMN, SPACING } from '../theme/layout';
+import { EdgeFade } from './EdgeFade';
 
 /** A screen that starts with a green bar, which reaches under the status bar. */
 export const BarScreen = ({ children }) => (
@@ -37,12 +38,18 @@ export const ContentScroll = ({ contentStyle, children }) => (
   </ScrollView>
 );
 
-export const ScreenFooter = ({ style, children }) => {
+/** `fadeColor` softens the edge where scrolling content meets the footer. */
+export const ScreenFooter = ({ fadeColor, style, children }) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const paddingBottom = Math.max(insets.bottom + SPACING.xs, SPACING.lg);
   return (
     <View style={style}>
+      {fadeColor && (
+        <View>
+          <EdgeFade edge="bottom" color={fadeColor} />
+        </View>
+      )}
       <View style={[styles.footer, { paddingBottom }]}>{children}</View>
     </View>
   );
@@ -56,5 +63,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     gap: SPACING.md,
     paddingVertical: SPACING.lg,
   },
-  footer: { ...CONTENT_COLUMN, gap: SPACING.sm, paddingTop: SPACING.md },
+  footer: { ...CONTENT_COLUMN, gap: SPACING.sm, paddingTop: SPACING.sm },
 }));

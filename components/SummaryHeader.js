@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 import { DeferredContent } from './DeferredContent';
 import { EntranceView } from './EntranceView';
 
-const SHORT_SCREEN_HEIGHT = 700;
+const MASCOT_HEIGHT_RATIO = 0.165;
 const CONFETTI_STAGGER_MS = 70;
 const SPARKLE = { name: 'star-four-points', color: 'gold' };
 const LEAF = { name: 'leaf', color: 'leaf' };
@@ -41,10 +41,7 @@ export const SummaryHeader = ({ title, message, pose }) => {
             ))}
         </DeferredContent>
         <EntranceView movement="pop" durationMs={DURATIONS_MS.progress}>
-          <AcornMascot
-            pose={pose}
-            size={height < SHORT_SCREEN_HEIGHT ? 92 : 136}
-          />
+          <AcornMascot pose={pose} size={height * MASCOT_HEIGHT_RATIO} />
         </EntranceView>
       </View>
       <AppText variant="display" color="onPrimary" isCentered isHeading>
@@ -59,6 +56,8 @@ export const SummaryHeader = ({ title, message, pose }) => {
 
 const styles = StyleSheet.create({
   header: {
+    flexGrow: 1,
+    justifyContent: 'center',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.screen,
     paddingTop: SPACING.md,
@@ -66,6 +65,6 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: RADII.largeCard,
     borderBottomRightRadius: RADII.largeCard,
   },
-  stage: { ...CENTERED, width: '100%', maxWidth: 340, alignSelf: 'center' },
+  stage: { ...CENTERED, width: '100%', maxWidth: 400, alignSelf: 'center' },
   confetti: { position: 'absolute' },
 });

@@ -6,7 +6,7 @@ export const ToggleIndicator = ({ isOn }) => {
   const styles = useStyles();
   return (
     <View style={[styles.track, isOn && styles.onTrack]}>
-      <View style={styles.thumb} />
+      <View style={[styles.thumb, isOn && styles.onThumb]} />
     </View>
   );
 };
@@ -16,13 +16,14 @@ const useStyles = createStyleHook(({ colors }) => ({
     width: 50,
     padding: 3,
     borderRadius: 15,
-    backgroundColor: colors.textMuted,
+    backgroundColor: colors.progressTrack,
   },
   onTrack: { alignItems: 'flex-end', backgroundColor: colors.accent },
   thumb: {
     width: 24,
     height: 24,
     borderRadius: 12,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.textMuted,
   },
+  onThumb: { backgroundColor: colors.surface },
 }));

@@ -1,4 +1,5 @@
 import { createRoot } from 'react-dom/client';
+import { Dimensions } from 'react-native';
 import { App } from '../App';
 import { content } from '../content';
 import { DeveloperPanel } from './DeveloperPanel';
@@ -20,6 +21,12 @@ document.documentElement.append(panelElement);
 createRoot(panelElement).render(
   <DeveloperPanel dependencies={dependencies} onRelaunch={launchApp} />,
 );
+
+// In the frame, the app sizes itself to the body instead of the window.
+Object.assign(Dimensions.get('window'), {
+  width: document.body.clientWidth,
+  height: document.body.clientHeight,
+});
 
 const fontScale = new URLSearchParams(location.search).get('fontScale');
 if (fontScale) {

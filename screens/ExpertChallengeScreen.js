@@ -87,7 +87,7 @@ export const ExpertChallengeScreen = ({ navigation }) => {
           />
         </RowCard>
       </ContentScroll>
-      <ScreenFooter>
+      <ScreenFooter fadeColor="background">
         {isOpen ? (
           <PillButton
             label="Start the challenge"

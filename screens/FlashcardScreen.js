@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
     ...CONTENT_COLUMN,
     flex: 1,
     justifyContent: 'center',
-    paddingTop: SPACING.sm,
+    paddingVertical: SPACING.sm,
   },
   card: { flex: 1, maxHeight: 720 },
 });

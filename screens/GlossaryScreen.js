@@ -144,7 +144,7 @@ export const GlossaryScreen = ({ navigation, route }) => {
           )}
         </View>
         {filter === 'weak' && !query && rows.length > 0 && (
-          <ScreenFooter>
+          <ScreenFooter fadeColor="background">
             <FontScaleLimit>
               <AppText variant="caption" color="textMuted" isCentered>
                 Get a term right on a later day to clear it.

@@ -61,7 +61,7 @@ export const QuestionScreen = ({ navigation, route }) => {
         onSelect={session.selectOption}
       />
       {isAnswered ? (
-        <ScreenFooter style={styles.footer}>
+        <ScreenFooter fadeColor="surface" style={styles.footer}>
           <PillButton label="Next" onPress={session.showNextItem} />
         </ScreenFooter>
       ) : (

@@ -2,7 +2,6 @@ import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FontScaleLimit } from '../components/AppText';
-import { EdgeFade } from '../components/EdgeFade';
 import { MistakeList } from '../components/MistakeList';
 import { PillButton } from '../components/PillButton';
 import { RewardCard } from '../components/RewardCard';
@@ -62,36 +61,35 @@ export const SessionSummaryScreen = ({ navigation, route }) => {
   return (
     <BarScreen>
       <View style={[styles.statusBarFill, { height: insets.top }]} />
-      <View style={styles.body}>
-        <ScrollView
-          ref={scrollRef}
-          bounces={false}
-          contentContainerStyle={styles.scrollContent}
-        >
-          <SummaryHeader {...outcome} />
-          <View style={styles.cards}>
-            <SummaryStats {...summary} />
-            <SurfaceCard
-              accessible
-              title={dailyProgress.isGoalMet ? 'Daily goal met' : 'Daily goal'}
-              detail={`${dailyProgress.xp} / ${dailyProgress.goalXp} XP`}
-            >
-              <XpBar fraction={dailyProgress.xp / dailyProgress.goalXp} />
-            </SurfaceCard>
-            {rewards.map((reward, index) => (
-              <RewardCard key={reward.title} {...reward} index={index} />
-            ))}
-          </View>
-          {mistakes.length > 0 && (
-            <MistakeList
-              mistakes={mistakes}
-              onExpand={y => scrollRef.current.scrollTo({ y: y - SPACING.md })}
-            />
-          )}
-        </ScrollView>
-        <EdgeFade edge="bottom" />
-      </View>
-      <ScreenFooter>
+
+      <ScrollView
+        ref={scrollRef}
+        bounces={false}
+        contentContainerStyle={styles.scrollContent}
+      >
+        <SummaryHeader {...outcome} />
+        <View style={styles.cards}>
+          <SummaryStats {...summary} />
+          <SurfaceCard
+            accessible
+            title={dailyProgress.isGoalMet ? 'Daily goal met' : 'Daily goal'}
+            detail={`${dailyProgress.xp} / ${dailyProgress.goalXp} XP`}
+          >
+            <XpBar fraction={dailyProgress.xp / dailyProgress.goalXp} />
+          </SurfaceCard>
+          {rewards.map((reward, index) => (
+            <RewardCard key={reward.title} {...reward} index={index} />
+          ))}
+        </View>
+        {mistakes.length > 0 && (
+          <MistakeList
+            mistakes={mistakes}
+            onExpand={y => scrollRef.current.scrollTo({ y: y - SPACING.md })}
+          />
+        )}
+      </ScrollView>
+
+      <ScreenFooter fadeColor="background">
         {followUpStep && (
           <FontScaleLimit>
             <PillButton
@@ -110,7 +108,7 @@ export const SessionSummaryScreen = ({ navigation, route }) => {
 
 const styles = StyleSheet.create({
   statusBarFill: { backgroundColor: GRADIENTS.summary[0] },
-  body: { flex: 1 },
-  scrollContent: { gap: 10, paddingBottom: SPACING.lg },
+
+  scrollContent: { flexGrow: 1, gap: 10, paddingBottom: SPACING.lg },
   cards: { ...CONTENT_COLUMN, gap: 10, paddingTop: SPACING.xs },
 });

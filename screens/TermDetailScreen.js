@@ -107,7 +107,7 @@ export const TermDetailScreen = ({ navigation, route }) => {
         {isInReview && <BottomInset />}
       </ContentScroll>
       {!isInReview && (
-        <ScreenFooter>
+        <ScreenFooter fadeColor="background">
           <PillButton
             label="Add to my review"
             icon="plus"

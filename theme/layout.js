@@ -16,7 +16,7 @@ export const MIN_TARGET_SIZE = 48;
 /** Centres content in a readable column on wide screens. */
 export const CONTENT_COLUMN = {
   width: '100%',
-  maxWidth: 620,
+  maxWidth: 680,
   alignSelf: 'center',
   paddingHorizontal: SPACING.screen,
 };

@@ -2,7 +2,7 @@ import { Dimensions } from 'react-native';
 
 const BASE_WIDTH = 390;
 const MIN_SCALE_FACTOR = 0.9;
-const MAX_SCALE_FACTOR = 1.06;
+const MAX_SCALE_FACTOR = 1.2;
 
 const { width, height } = Dimensions.get('window');
 const scaleFactor = Math.min(
