@@ -9,18 +9,18 @@ import {
 } from '../utils/constants';
 import { isValidDate } from '../utils/dates';
 
+const isCount = value => Number.isSafeInteger(value) && value >= 0;
+const isDate = value => typeof value === 'string' && isValidDate(value);
+
 // v.custom is one call per field, where v.pipe is one per condition. Launch
 // validates thousands of records.
-const createIntegerSchema = (min, max = Number.MAX_SAFE_INTEGER) =>
-  v.custom(value => Number.isInteger(value) && value >= min && value <= max);
+const createIntegerSchema = (min, max = Infinity) =>
+  v.custom(value => isCount(value) && value >= min && value <= max);
 
-const CountSchema = createIntegerSchema(0);
+const CountSchema = v.custom(isCount);
 const PctSchema = createIntegerSchema(0, 100);
-const DateSchema = v.custom(
-  value => typeof value === 'string' && isValidDate(value),
-);
+const DateSchema = v.custom(isDate);
 const TimestampSchema = v.pipe(v.string(), v.isoTimestamp());
-const GoalSchema = v.picklist(DAILY_GOALS_XP);
 
 const ProfileSchema = v.object({
   totalXp: v.fallback(CountSchema, 0),
@@ -29,7 +29,7 @@ const ProfileSchema = v.object({
   longestStreak: v.fallback(CountSchema, 0),
   lastActiveDate: v.fallback(v.nullable(DateSchema), null),
   lastReviewDate: v.fallback(v.nullable(DateSchema), null),
-  dailyGoalXp: v.fallback(GoalSchema, DEFAULT_DAILY_GOAL_XP),
+  dailyGoalXp: v.fallback(v.picklist(DAILY_GOALS_XP), DEFAULT_DAILY_GOAL_XP),
   theme: v.fallback(v.picklist(THEME_PREFERENCES), 'system'),
   sound: v.fallback(v.boolean(), true),
   onboarded: v.fallback(v.boolean(), false),
@@ -54,11 +54,11 @@ const ModuleProgressSchema = v.object({
   completedAt: v.nullable(TimestampSchema),
 });
 
-const DailyLogSchema = v.object({
-  date: DateSchema,
-  xp: CountSchema,
-  goalXp: GoalSchema,
-});
+// One check for the whole record, because this array grows every day.
+const DailyLogSchema = v.custom(
+  log =>
+    isDate(log?.date) && isCount(log.xp) && DAILY_GOALS_XP.includes(log.goalXp),
+);
 
 const AchievementSchema = v.object({
   id: v.string(),

@@ -6,12 +6,16 @@ import { getStrength } from './termStrength';
 
 export const DECK_SIZE = 10;
 
-const compareDueDates = (first, second) =>
-  Number(first.dueDate > second.dueDate) -
-  Number(first.dueDate < second.dueDate);
-
-const sortByDueDate = cardStates =>
-  cardStates.sort(compareDueDates).map(cardState => cardState.termId);
+// Sorts the distinct dates only, which keeps the cost linear in the cards.
+const sortByDueDate = cardStates => {
+  const termIdsByDate = {};
+  for (const { termId, dueDate } of cardStates) {
+    (termIdsByDate[dueDate] ??= []).push(termId);
+  }
+  return Object.keys(termIdsByDate)
+    .sort()
+    .flatMap(date => termIdsByDate[date]);
+};
 
 const isWeak = cardState => getStrength(cardState) === 'weak';
 

@@ -3,7 +3,7 @@ import groupBy from 'lodash-es/groupBy';
 import shuffle from 'lodash-es/shuffle';
 import zip from 'lodash-es/zip';
 
-export const QUIZ_SIZE = 10;
+const QUIZ_SIZE = 10;
 const PAIRS_SIZE = 8;
 
 const createItem = ({ termId, prompt, options, correctIndex, explanation }) => {
