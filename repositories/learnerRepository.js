@@ -57,6 +57,8 @@ export const createLearnerRepository = (storage, migrations = MIGRATIONS) => {
   const writeKey = (key, value) => {
     const text = serializeValue(value);
     if (text !== savedTexts[key]) {
+      // After a failed write, the stored text is unknown.
+      delete savedTexts[key];
       storage.set(key, text);
     }
     savedValues[key] = value;

@@ -23,6 +23,9 @@ import { describeStrength } from '../services/termStrength';
 import { STRENGTH_LABELS } from '../utils/labels';
 import { formatCount } from '../utils/numbers';
 
+// Announcements queue, so the result count waits for a pause in typing.
+const TYPING_PAUSE_MS = 800;
+
 const FILTER_OPTIONS = [
   { value: 'all', label: 'All' },
   ...['weak', 'learning', 'mastered'].map(value => ({
@@ -83,7 +86,7 @@ export const GlossaryScreen = ({ navigation, route }) => {
   const [filter, setFilter] = useState(route.params?.filter ?? 'all');
   const query = useDeferredValue(typedText.trim());
   const { rows, unfilteredCount } = useGlossaryRows(query, filter, cardStates);
-  useAnnouncement(query && formatCount(rows.length, 'result'));
+  useAnnouncement(query && formatCount(rows.length, 'result'), TYPING_PAUSE_MS);
 
   const getStrengthProps = useCallback(
     termId => describeStrength(cardStates.get(termId)),

@@ -153,3 +153,17 @@ describe('a read that throws', () => {
     expect(listStoredSessionIds()).toEqual(['session-1', 'session-2']);
   });
 });
+
+test('a value is written again after a write that stored its text but threw', () => {
+  const { set } = device.storage;
+  device.storage.set = (key, text) => {
+    set(key, text);
+    throw new Error(`Read-back failed for key "${key}"`);
+  };
+  store.updateProfile({ sound: false });
+  device.storage.set = set;
+
+  store.updateProfile({ sound: true });
+
+  expect(readStoredValue(device, 'profile').sound).toBe(true);
+});

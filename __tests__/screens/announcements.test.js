@@ -6,7 +6,7 @@ import {
   selectCorrectOption,
   selectWrongOption,
 } from '../support/appDriver';
-import { getAnnouncements } from '../support/appSystem';
+import { advanceTimers, getAnnouncements } from '../support/appSystem';
 import { renderApp } from '../support/renderApp';
 import { buildLearner } from '../support/screenFixtures';
 
@@ -74,11 +74,13 @@ test('the summary announces the outcome, the XP and the rewards', () => {
   );
 });
 
-test('a search announces its result count', () => {
+test('a search announces its result count once, when typing pauses', () => {
   renderApp();
   openGlossary();
 
+  searchGlossary('gamma 1');
   searchGlossary('gamma');
+  advanceTimers(800);
 
-  expect(getLastAnnouncement()).toBe('8 results');
+  expect(getAnnouncements()).toEqual(['8 results']);
 });
