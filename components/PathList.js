@@ -1,6 +1,5 @@
 import { useCallback, useEffect, useRef } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { SPACING } from '../theme/layout';
 import { scaleSize } from '../utils/dimensions';
 import { EdgeFade } from './EdgeFade';
 import { PathNode } from './PathNode';
@@ -57,7 +56,6 @@ export const PathList = ({ rows, onNodePress }) => {
         renderItem={renderRow}
 
         initialScrollIndex={topIndex}
-        contentContainerStyle={styles.content}
       />
       <EdgeFade edge="top" />
     </View>
@@ -66,5 +64,4 @@ export const PathList = ({ rows, onNodePress }) => {
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  content: { paddingBottom: SPACING.xl },
 });

@@ -84,7 +84,7 @@ export const PathNode = memo(
     const styles = useStyles();
     const textStyle = side === 'right' && styles.rightText;
     return (
-      <View style={styles.trail}>
+      <View style={[styles.trail, !hasConnector && styles.trailEnd]}>
         <TapTarget
           accessibilityLabel={`${title}, ${status}`}
           accessibilityHint={detail}
@@ -121,6 +121,7 @@ export const PathNode = memo(
 
 const useStyles = createStyleHook(({ colors }) => ({
   trail: { paddingTop: SPACING.xs, width: TRAIL_WIDTH, alignSelf: 'center' },
+  trailEnd: { paddingBottom: SPACING.lg },
   node: { ...ROW, gap: SPACING.sm },
   rightNode: { flexDirection: 'row-reverse' },
   texts: { flex: 1 },
