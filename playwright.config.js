@@ -1,5 +1,5 @@
 const { defineConfig } = require('@playwright/test');
-const { findChromium } = require('./dev/findChromium');
+const { findChromium } = require('./scripts/findChromium');
 
 const port = process.env.PORT ?? '8091';
 

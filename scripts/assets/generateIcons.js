@@ -1,9 +1,9 @@
 // Renders the launcher icons and launch images from assets/icon. Requires
 // `chromium` on PATH, or its location in CHROMIUM_PATH.
-const { execFileSync } = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
 const { chromium } = require('@playwright/test');
+const { findChromium } = require('../findChromium');
 
 const PROJECT_ROOT = path.resolve(__dirname, '../..');
 const ANDROID_RESOURCES = 'android/app/src/main/res';
@@ -111,10 +111,7 @@ const renderImage = async (
 };
 
 const generateIcons = async () => {
-  const executablePath =
-    process.env.CHROMIUM_PATH ??
-    execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   for (const image of IMAGES) {
     await renderImage(browser, image);
   }
