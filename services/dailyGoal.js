@@ -19,10 +19,14 @@ export const getDailyProgress = ({ dailyLogs, profile }, date) => {
   return { date, xp, goalXp, isGoalMet: xp >= goalXp };
 };
 
-export const getWeeklyProgress = (learnerData, today) =>
-  CHART_DAY_OFFSETS.map(offset =>
-    getDailyProgress(learnerData, addDays(today, offset)),
+export const getWeeklyProgress = ({ dailyLogs, profile }, today) => {
+  const dates = CHART_DAY_OFFSETS.map(offset => addDays(today, offset));
+  // One pass over the history, instead of one for each date without a log.
+  const recentLogs = dailyLogs.filter(log => log.date >= dates[0]);
+  return dates.map(date =>
+    getDailyProgress({ dailyLogs: recentLogs, profile }, date),
   );
+};
 
 export const addDailyXp = (learnerData, xp, today) =>
   putLog(learnerData.dailyLogs, {

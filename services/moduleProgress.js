@@ -57,3 +57,8 @@ export const recordQuizScore = (
 /** Correct answers still needed to reach PASS_PCT; 0 once it is reached. */
 export const countMissingAnswers = (correct, total) =>
   Math.max(0, Math.ceil((total * PASS_PCT) / 100) - correct);
+
+/** True for a quiz or an Expert Challenge below PASS_PCT; other types have no pass mark. */
+export const hasMissedPassMark = ({ type, correct, total }) =>
+  (type === 'quiz' || type === 'expert') &&
+  countMissingAnswers(correct, total) > 0;

@@ -8,8 +8,8 @@ import {
   listUnseenTermIds,
 } from './flashcardDecks';
 import {
-  countMissingAnswers,
   findCurrentModule,
+  hasMissedPassMark,
   isModuleCompleted,
 } from './moduleProgress';
 
@@ -61,9 +61,8 @@ export const getTodayPlan = (learnerData, content, today) => {
 
 /** The step that Summary offers besides Continue, or null. */
 export const getFollowUpStep = (summary, learnerData, content) => {
-  const { type, moduleId, correct, total } = summary;
-  const hasPassMark = type === 'quiz' || type === 'expert';
-  if (hasPassMark && countMissingAnswers(correct, total) > 0) {
+  const { type, moduleId } = summary;
+  if (hasMissedPassMark(summary)) {
     return { type, moduleId, isRetry: true };
   }
   const module = content.getModule(moduleId);

@@ -4,12 +4,12 @@ import { formatCount } from '../utils/numbers';
 import { isExpertChallengeOpen } from './achievements';
 import { countCompletedModules, findCurrentModule } from './moduleProgress';
 
-const describeModule = (module, { status, bestQuizPct }, isCurrent) => {
+const describeModule = (module, { bestQuizPct }, isCurrent) => {
   const detail =
     bestQuizPct > 0
       ? `Best score ${bestQuizPct}%`
       : formatCount(module.termIds.length, 'term');
-  return isCurrent && status === 'available' ? `Up next · ${detail}` : detail;
+  return isCurrent ? `Up next · ${detail}` : detail;
 };
 
 const buildUnitRows = (unit, moduleProgress, currentModule) => [

@@ -1,6 +1,6 @@
 import { PASS_PCT, REVIEW_MODULE_ID } from '../utils/constants';
 import { formatCount } from '../utils/numbers';
-import { countMissingAnswers } from './moduleProgress';
+import { countMissingAnswers, hasMissedPassMark } from './moduleProgress';
 
 const describeUnlock = ({ unlockedModuleId, moduleId }, content) => {
   if (unlockedModuleId) {
@@ -21,7 +21,6 @@ const PLAIN_TITLES = {
 /** Summary's header: { title, message, pose }. */
 export const describeOutcome = (summary, content) => {
   const { type, moduleId, correct, total } = summary;
-  const missingCount = countMissingAnswers(correct, total);
   if (summary.hasCompletedModule) {
     return {
       title: 'Module complete',
@@ -29,7 +28,8 @@ export const describeOutcome = (summary, content) => {
       pose: 'celebrating',
     };
   }
-  if ((type === 'quiz' || type === 'expert') && missingCount > 0) {
+  if (hasMissedPassMark(summary)) {
+    const missingCount = countMissingAnswers(correct, total);
     return {
       title: correct >= total / 2 ? 'Almost there' : 'Keep going',
       message: `You needed ${formatCount(missingCount, 'more right answer')} for ${PASS_PCT}%`,
