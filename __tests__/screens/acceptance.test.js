@@ -18,7 +18,8 @@ import {
 } from '../support/appDriver';
 import { setAppState } from '../support/appSystem';
 import { renderApp } from '../support/renderApp';
-import { TODAY, buildLearner, buildLog } from '../support/screenFixtures';
+import { TODAY, buildDailyLog } from '../support/buildLearner';
+import { buildLearner } from '../support/screenFixtures';
 
 const renderWithBundledContent = learner => renderApp({ content, learner });
 
@@ -133,7 +134,10 @@ test('acceptance 8: a skipped date resets the streak to 1 and keeps the longest 
         longestStreak: 2,
         lastActiveDate: '2027-01-08',
       },
-      dailyLogs: [buildLog('2027-01-07', 30), buildLog('2027-01-08', 30)],
+      dailyLogs: [
+        buildDailyLog('2027-01-07', 30),
+        buildDailyLog('2027-01-08', 30),
+      ],
     }),
   );
 

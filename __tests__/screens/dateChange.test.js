@@ -8,12 +8,8 @@ import {
 } from '../support/appDriver';
 import { advanceTimers, setAppState } from '../support/appSystem';
 import { renderApp } from '../support/renderApp';
-import {
-  TODAY,
-  buildCards,
-  buildLearner,
-  buildLog,
-} from '../support/screenFixtures';
+import { TODAY, buildDailyLog } from '../support/buildLearner';
+import { buildCards, buildLearner } from '../support/screenFixtures';
 
 const MINUTE_MS = 60000;
 
@@ -26,7 +22,7 @@ const renderActiveLearner = () =>
         longestStreak: 1,
         lastActiveDate: TODAY,
       },
-      dailyLogs: [buildLog(TODAY, 60)],
+      dailyLogs: [buildDailyLog(TODAY, 60)],
       cardStates: buildCards('alpha', 10, { dueDate: '2027-01-11' }),
     }),
   });

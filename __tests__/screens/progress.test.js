@@ -8,15 +8,14 @@ import {
   rateCards,
 } from '../support/appDriver';
 import { renderApp } from '../support/renderApp';
+import { TODAY, buildDailyLog } from '../support/buildLearner';
 import {
   DUE,
   MASTERED,
-  TODAY,
   WEAK,
   buildCard,
   buildCards,
   buildLearner,
-  buildLog,
 } from '../support/screenFixtures';
 
 const WEEKDAY_PATTERN = /^\w+day, /;
@@ -28,7 +27,7 @@ const ACTIVE_LEARNER = {
     longestStreak: 5,
     lastActiveDate: TODAY,
   },
-  dailyLogs: [buildLog('2027-01-09', 60), buildLog(TODAY, 30)],
+  dailyLogs: [buildDailyLog('2027-01-09', 60), buildDailyLog(TODAY, 30)],
   cardStates: [
     ...buildCards('alpha', 3),
     ...buildCards('beta', 2, WEAK),
@@ -97,7 +96,7 @@ test('the chart has a text equivalent for each of the last 7 days', () => {
 });
 
 test('the chart ignores a session dated 2030, and its XP is kept', () => {
-  openProgress({ dailyLogs: [buildLog('2030-01-06', 90)] });
+  openProgress({ dailyLogs: [buildDailyLog('2030-01-06', 90)] });
 
   expect(listLabels(/^\w+day, 0 XP$/)).toHaveLength(7);
   expectText('90 XP');

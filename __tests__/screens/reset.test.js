@@ -10,12 +10,8 @@ import {
 } from '../support/appDriver';
 import { getAnnouncements, setAppState } from '../support/appSystem';
 import { renderApp } from '../support/renderApp';
-import {
-  TODAY,
-  buildCards,
-  buildLearner,
-  buildLog,
-} from '../support/screenFixtures';
+import { TODAY, buildDailyLog } from '../support/buildLearner';
+import { buildCards, buildLearner } from '../support/screenFixtures';
 import { findScrollView } from '../support/screenTree';
 
 const FIELD_LABEL = 'Type RESET to confirm';
@@ -27,7 +23,7 @@ beforeEach(() => {
     learner: buildLearner({
       profile: { totalXp: 60, theme: 'dark' },
       completedIds: ['alpha'],
-      dailyLogs: [buildLog(TODAY, 60)],
+      dailyLogs: [buildDailyLog(TODAY, 60)],
       cardStates: buildCards('alpha', 2),
       sessionRecords: [{ id: 'record-1' }],
     }),

@@ -9,7 +9,8 @@ import {
 } from '../support/appDriver';
 import { setSystemColorScheme } from '../support/appSystem';
 import { renderApp } from '../support/renderApp';
-import { TODAY, buildLearner, buildLog } from '../support/screenFixtures';
+import { TODAY, buildDailyLog } from '../support/buildLearner';
+import { buildLearner } from '../support/screenFixtures';
 
 const LIGHT_TEXT = { color: '#131313' };
 const DARK_TEXT = { color: '#F2F4F2' };
@@ -23,7 +24,7 @@ const openSettings = options => {
 test('a new goal applies to today, and an earlier day keeps its goal', () => {
   openSettings({
     learner: buildLearner({
-      dailyLogs: [buildLog('2027-01-09', 60), buildLog(TODAY, 60)],
+      dailyLogs: [buildDailyLog('2027-01-09', 60), buildDailyLog(TODAY, 60)],
     }),
   });
 

@@ -9,13 +9,12 @@ import {
   rateCards,
 } from '../support/appDriver';
 import { renderApp } from '../support/renderApp';
+import { TODAY, buildDailyLog } from '../support/buildLearner';
 import {
   ALL_MODULE_IDS,
   DUE,
-  TODAY,
   buildCards,
   buildLearner,
-  buildLog,
 } from '../support/screenFixtures';
 import { countStackScreens } from '../support/screenTree';
 
@@ -80,7 +79,7 @@ describe('states', () => {
   });
 
   test("the daily goal is met with the day's earlier XP", () => {
-    finishFlashcards({ dailyLogs: [buildLog(TODAY, 34)] });
+    finishFlashcards({ dailyLogs: [buildDailyLog(TODAY, 34)] });
 
     expectText('Daily goal met');
     expectText('50 / 50 XP');

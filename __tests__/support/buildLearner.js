@@ -1,6 +1,7 @@
 import { unlockModules } from '../../services/moduleProgress';
 import { buildContent } from './buildContent';
 
+/** A Sunday. */
 export const TODAY = '2027-01-10';
 export const CURRENT_TIME = '2027-01-10T12:00:00.000Z';
 
@@ -37,7 +38,7 @@ export const buildCardStates = (termIds, overrides) =>
 
 export const buildDailyLog = (date, xp, goalXp = 50) => ({ date, xp, goalXp });
 
-const buildCompletedProgress = moduleId => ({
+export const buildCompletedProgress = moduleId => ({
   moduleId,
   status: 'completed',
   bestQuizPct: 90,

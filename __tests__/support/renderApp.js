@@ -7,7 +7,8 @@ import { createFakeStorage } from '../../dev/fakeStorage';
 import { writeStoredLearner } from '../../dev/seededLearners';
 import { announce } from '../../platform/screenReader';
 import { advanceTimers, resetSystem } from './appSystem';
-import { TODAY, buildContent, buildLearner } from './screenFixtures';
+import { TODAY } from './buildLearner';
+import { buildContent, buildLearner } from './screenFixtures';
 
 jest.useFakeTimers();
 

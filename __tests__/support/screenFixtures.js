@@ -1,8 +1,6 @@
 // Content and stored learners for the screen tests.
 import range from 'lodash-es/range';
-
-/** A Sunday. */
-export const TODAY = '2027-01-10';
+import { buildCardState, buildCompletedProgress } from './buildLearner';
 
 const buildQuestion = (id, name) => ({
   id,
@@ -83,16 +81,14 @@ export const buildContent = () => ({
 export const ALL_MODULE_IDS = ['alpha', 'beta', 'gamma'];
 
 /** By default the card is learning, and due in 2 days. */
-export const buildCard = (termId, fields) => ({
-  termId,
-  ease: 2.5,
-  intervalDays: 3,
-  dueDate: '2027-01-12',
-  reps: 2,
-  lapses: 0,
-  lastIncorrectDate: null,
-  ...fields,
-});
+export const buildCard = (termId, fields) =>
+  buildCardState({
+    termId,
+    intervalDays: 3,
+    dueDate: '2027-01-12',
+    reps: 2,
+    ...fields,
+  });
 
 /** Cards for the first `cardCount` terms of the module. */
 export const buildCards = (moduleId, cardCount, fields) =>
@@ -104,8 +100,6 @@ export const DUE = { dueDate: '2027-01-09' };
 export const WEAK = { lastIncorrectDate: '2027-01-09' };
 export const MASTERED = { intervalDays: 8, reps: 3 };
 
-export const buildLog = (date, xp, goalXp = 50) => ({ date, xp, goalXp });
-
 /** The stored values of an onboarded learner, by storage key. */
 export const buildLearner = ({
   profile,
@@ -113,11 +107,6 @@ export const buildLearner = ({
   ...storedValues
 } = {}) => ({
   profile: { onboarded: true, schemaVersion: 1, ...profile },
-  moduleProgress: completedIds.map(moduleId => ({
-    moduleId,
-    status: 'completed',
-    bestQuizPct: 90,
-    completedAt: '2027-01-01T12:00:00.000Z',
-  })),
+  moduleProgress: completedIds.map(buildCompletedProgress),
   ...storedValues,
 });

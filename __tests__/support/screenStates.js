@@ -10,16 +10,15 @@ import {
   selectWrongOption,
 } from './appDriver';
 import { renderApp } from './renderApp';
+import { TODAY, buildDailyLog } from './buildLearner';
 import {
   ALL_MODULE_IDS,
   DUE,
   MASTERED,
-  TODAY,
   WEAK,
   buildCard,
   buildCards,
   buildLearner,
-  buildLog,
 } from './screenFixtures';
 
 const MID_COURSE = buildLearner({
@@ -30,7 +29,7 @@ const MID_COURSE = buildLearner({
     lastActiveDate: TODAY,
   },
   completedIds: ['alpha'],
-  dailyLogs: [buildLog('2027-01-09', 30), buildLog(TODAY, 60)],
+  dailyLogs: [buildDailyLog('2027-01-09', 30), buildDailyLog(TODAY, 60)],
   cardStates: [
     ...buildCards('alpha', 10, DUE),
     buildCard('alpha-11', WEAK),
